@@ -10,12 +10,12 @@ export const MAX_PRODUCT_NAME_LENGTH = 80;
 export const barcodeSchema = z
   .string()
   .transform(normalizeBarcode)
-  .pipe(z.string({ error: 'Invalid barcode: expected 8 to 14 digits' }));
+  .pipe(z.string({ error: 'Expected 8 to 14 digits' }));
 
 export const installIdSchema = z.uuid().toLowerCase();
 
 // A pattern instead of z.url(), whose result depends on the JavaScript engine's URL implementation.
-export const imageUrlSchema = z.string().regex(/^https?:\/\/\S+$/, 'Invalid URL: expected http:// or https://');
+export const imageUrlSchema = z.string().regex(/^https?:\/\/\S+$/, 'Expected an http:// or https:// URL');
 
 /** The response of `GET /v1/product/{barcode}`. */
 export const productSchema = z.object({
