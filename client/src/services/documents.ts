@@ -1,0 +1,3 @@
+export type Documents = object;
+
+export const deviceDocuments: Documents = {};

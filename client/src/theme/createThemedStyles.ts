@@ -1,0 +1,14 @@
+import type { StyleSheet } from 'react-native';
+
+import { themes, type Colors } from './colors';
+import { useTheme } from './ThemeProvider';
+
+/** Builds the styles once for each theme and returns a hook that selects the current ones. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByTheme = { light: buildStyles(themes.light.colors), dark: buildStyles(themes.dark.colors) };
+  return function useStyles(): Styles {
+    return stylesByTheme[useTheme().name];
+  };
+}
