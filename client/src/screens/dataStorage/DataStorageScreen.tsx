@@ -1,0 +1,3 @@
+export function DataStorageScreen(): null {
+  return null;
+}

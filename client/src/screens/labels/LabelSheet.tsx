@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { createNameField } from '../../components/form/fieldSchemas';
+import { FormInput } from '../../components/form/FormInput';
+import { Sheet } from '../../components/Sheet';
+import { SheetActions } from '../../components/SheetActions';
+import { MAX_LABEL_NAME_LENGTH } from '../../domain/limits';
+import type { Label } from '../../domain/schemas';
+import { isSameName } from '../../domain/search';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { useAppDispatch } from '../../store/hooks';
+import { categoryNamed } from '../../store/slices/categories';
+import { tagNamed } from '../../store/slices/tags';
+import type { LabelKind } from './labelKinds';
+import { useLabelDeletion } from './useLabelDeletion';
+
+interface LabelSheetProps {
+  kind: LabelKind;
+  /** Undefined for a new label. */
+  label: Label | undefined;
+  otherNames: string[];
+  onClose: () => void;
+}
+
+export function LabelSheet({ kind, label, otherNames, onClose }: LabelSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLabel } = useFormatters();
+  const dispatch = useAppDispatch();
+  const deleteLabel = useLabelDeletion(kind, onClose);
+  // A second press of Save reuses this id, so it cannot add a second label.
+  const [id] = useState(() => label?.id ?? randomUUID());
+  const initialName = label ? formatLabel(label) : '';
+  const nameField = createNameField(t, MAX_LABEL_NAME_LENGTH).refine(
+    (name) => !otherNames.some((otherName) => isSameName(name, otherName)),
+    t('labels.duplicate'),
+  );
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ name: nameField })),
+    defaultValues: { name: initialName },
+  });
+
+  function saveName({ name }: { name: string }): void {
+    // An unchanged seeded name is not stored as a rename, so it keeps following the language.
+    if (name !== initialName) dispatch(kind === 'tags' ? tagNamed({ id, name }) : categoryNamed({ id, name }));
+    onClose();
+  }
+
+  const submitForm = (): void => void handleSubmit(saveName)();
+
+  return (
+    <Sheet title={t(label ? `labels.${kind}.rename` : `labels.${kind}.add`)} onClose={onClose}>
+      <FormInput control={control} name="name" label={t('labels.name')} onSubmitEditing={submitForm} isInSheet />
+      <SheetActions
+        saveLabel={t('common.save')}
+        onSave={submitForm}
+        removal={label && { label: t('common.delete'), onRemove: () => deleteLabel(label) }}
+      />
+    </Sheet>
+  );
+}

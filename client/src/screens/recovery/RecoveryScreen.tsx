@@ -1,0 +1,3 @@
+export function RecoveryScreen(_props: { error: unknown }): null {
+  return null;
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatAvatar } from '../../components/CatAvatar';
+import { IconDisc } from '../../components/IconDisc';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { ReorderButtons } from '../../components/ReorderButtons';
+import { isPaused } from '../../domain/pauses';
+import type { Cat } from '../../domain/schemas';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCats } from '../../store/selectors';
+import { catMoved } from '../../store/slices/cats';
+
+export function CatsSection(): ReactNode {
+  const { t } = useTranslation();
+  const { formatKcal } = useFormatters();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const cats = useAppSelector(selectCats);
+
+  function describeCat(cat: Cat): string {
+    if (isPaused(cat)) return t('settings.paused');
+    return cat.targetKcal === null
+      ? t('settings.noTarget')
+      : t('settings.kcalPerDay', { kcal: formatKcal(cat.targetKcal) });
+  }
+
+  return (
+    <ListSection title={t('settings.cats')}>
+      {cats.map((cat, index) => (
+        <ListRow
+          key={cat.id}
+          leading={<CatAvatar cat={cat} />}
+          title={cat.name}
+          subtitle={describeCat(cat)}
+          onPress={() => navigation.navigate('CatEditor', { catId: cat.id })}
+          trailing={
+            cats.length > 1 && (
+              <ReorderButtons
+                name={cat.name}
+                index={index}
+                itemCount={cats.length}
+                onMove={(offset) => dispatch(catMoved({ id: cat.id, offset }))}
+              />
+            )
+          }
+        />
+      ))}
+      <ListRow
+        leading={<IconDisc icon="add" />}
+        title={t('common.addCat')}
+        onPress={() => navigation.navigate('CatEditor', {})}
+      />
+    </ListSection>
+  );
+}
