@@ -1,0 +1,3 @@
+import type { Documents } from '@mewtrition/client/src/services/documents';
+
+export const browserDocuments: Documents = {};

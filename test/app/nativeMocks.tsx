@@ -1,0 +1,24 @@
+// Replaces the modules that need a phone, with each library's own mock where it ships one.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
+
+// The library's mock renders a sheet in place. The real one renders it in a portal, outside the screen's contexts.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const libraryMock = require('@gorhom/bottom-sheet/mock');
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    render() {
+      return <Portal>{super.render()}</Portal>;
+    }
+  }
+  return { ...libraryMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+});

@@ -1,0 +1,3 @@
+import { baseConfig } from './baseConfig';
+
+export default baseConfig;
