@@ -5,9 +5,11 @@ export const sharingSchema = z.object({
   shareCommunity: z.boolean(),
   /** Created when sharing is first turned on. */
   installId: z.string().nullable(),
+  /** When the last successful submission was sent. */
   lastSyncAt: z.iso.datetime().nullable(),
   /** The local date of `lastSyncAt`. */
   lastSyncDate: z.iso.date().nullable(),
+  /** The items of the latest submission, which are `pending` until the backend accepts them. */
   queue: z.array(z.object({ barcode: z.string(), daysUsed: z.int(), pending: z.boolean() })),
   pendingDelete: z.boolean(),
 });

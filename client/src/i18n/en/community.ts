@@ -1,1 +1,62 @@
-export {};
+export const scanner = {
+  hint: 'Hold the barcode inside the frame',
+  torch: 'Flashlight',
+  typeBarcode: 'Type the barcode',
+  typeHint: 'Include the small digits at both ends.',
+  lookUp: 'Find product',
+  lookingUp: 'Looking up the product…',
+  requestTitle: 'Scan with your camera',
+  requestMessage: "A package's barcode fills in the food's name and image. No photo is taken or stored.",
+  requestAction: 'Continue',
+  deniedTitle: 'Camera access is off',
+  deniedMessage: "To scan, allow the camera in this phone's settings. You can also add the food without it.",
+  openSettings: 'Open settings',
+  askAgainMessage: 'You can also allow it here.',
+  askAgain: 'Ask again',
+  failedTitle: "The camera didn't start",
+  failedMessage: 'Another app may be using it. You can also add the food without it.',
+} as const;
+
+export const community = {
+  subtitle: 'What other owners feed',
+  noCat: 'Then see which foods other owners use most.',
+  listTitle: 'Most used foods',
+  loading: 'Loading the most used foods',
+  lastUpdated: 'Last updated {{time}}',
+  ownerCount_one: '{{count}} owner',
+  ownerCount_other: '{{count}} owners',
+  averageDays_one: '{{count}} day on average',
+  averageDays_other: '{{count}} days on average',
+  unnamedFood: 'Barcode {{barcode}}',
+  addFood: 'Add to your foods',
+  ownFood: 'In your foods',
+  emptyTitle: 'No popular foods yet',
+  emptyMessage: 'A food appears here once at least 3 owners share it.',
+  unreachableTitle: "Can't reach the service",
+  unreachableMessage: 'Check your connection. The rest of the app works offline.',
+  outdated: "Couldn't update. This is the saved list.",
+} as const;
+
+export const sharing = {
+  bannerOffTitle: 'Sharing is off',
+  bannerOffMessage: 'Your foods are not counted.',
+  bannerOnTitle: 'Sharing is on',
+  bannerOnMessage: 'Your foods count, anonymously.',
+  bannerDeleteMessage: 'What you shared is waiting to be deleted.',
+  toggle: 'Share my foods',
+  toggleHint: 'Anonymous and optional',
+  consentSent:
+    "At most once a day, the app sends each food's barcode and the number of days you used it, with a random install ID so that you are counted once.",
+  consentPrivate: "Your cats' names, photos, weights, memos and amounts are never sent.",
+  consentDelete: 'Turning sharing off deletes what you shared.',
+  lastSent: 'Last sent {{time}}. The next update is tomorrow.',
+  pendingSubmit: 'Waiting to send. The app keeps trying while it is open.',
+  pendingDelete: 'Waiting to delete what you shared. The app keeps trying while it is open.',
+} as const;
+
+export const productData = {
+  title: 'Product data',
+  credit: 'Open Pet Food Facts contributors',
+  licenses: 'Database: ODbL 1.0. Contents: DbCL 1.0. Images: CC BY-SA 3.0.',
+  linkFailed: "{{url}} couldn't be opened.",
+} as const;
