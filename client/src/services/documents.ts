@@ -47,7 +47,8 @@ export const deviceDocuments: Documents = {
 
   async shareTextFile({ fileName, mimeType, text }) {
     const file = getShareableFile(fileName);
-    file.write(text);
+    // Written as bytes, so that no conversion to a native string can drop a leading byte order mark.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType });
   },
 

@@ -2,10 +2,14 @@ import { createContext, use } from 'react';
 
 import type { OwnerData } from '../domain/schemas';
 
+/** Both functions restart the interface and resolve once the new one is mounted, so a toast can follow them. */
 export interface StorageControls {
-  /** Reads storage again and restarts the interface from the result. */
-  reopenStore: () => Promise<void>;
-  /** Replaces all owner data atomically, then reopens the store. If it rejects, the previous data is intact. */
+  /** Reads storage again and resolves to whether the store opened. */
+  reopenStore: () => Promise<boolean>;
+  /**
+   * Replaces all owner data atomically, deletes the images that only the previous data used and reopens the store.
+   * If it rejects, the previous data is intact.
+   */
   replaceData: (data: OwnerData) => Promise<void>;
 }
 

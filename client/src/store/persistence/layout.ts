@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { CommunityCache, Sharing } from '../../domain/communitySchemas';
-import { FORMAT_VERSION, type OwnerData } from '../../domain/schemas';
+import { FORMAT_VERSION, householdSchema, type OwnerData } from '../../domain/schemas';
 
 export interface StoredState extends OwnerData {
   sharing: Sharing;
@@ -23,6 +23,9 @@ export const DATA_KEY_PREFIX = 'mewtrition:data:';
 export const SHARING_KEY = 'mewtrition:sharing';
 export const COMMUNITY_CACHE_KEY = 'mewtrition:communityCache';
 
+/** Copies of unreadable values. Each is written once under a key of its own and never removed. */
+export const UNREADABLE_KEY_PREFIX = 'mewtrition:unreadable:';
+
 export interface GenerationKeys {
   prefix: string;
   household: string;
@@ -39,11 +42,8 @@ export function getGenerationKeys(generation: string): GenerationKeys {
 const createHouseholdValue = weakMapMemoize(
   (cats: object, foods: object, categories: object, tags: object, planItems: object): object => ({
     version: FORMAT_VERSION,
-    cats,
-    foods,
-    categories,
-    tags,
-    planItems,
+    // No month can be opened without the household, so one that the next read would refuse is never written.
+    ...householdSchema.parse({ cats, foods, categories, tags, planItems }),
   }),
 );
 

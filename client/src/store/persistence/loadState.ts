@@ -13,10 +13,10 @@ interface LoadedState extends Omit<StorageSnapshot, 'rawState'> {
 
 /** Reads, migrates and validates the stored state. A failure rejects and leaves the stored data unchanged. */
 export async function loadState(): Promise<LoadedState> {
-  const { keys, storedKeys, rawState } = await readSnapshot();
+  const { rawState, ...snapshot } = await readSnapshot();
   const version = z.int().parse(rawState.version);
-  const state = validateState(await migrateToCurrentFormat(rawState, version), keys);
-  if (version === FORMAT_VERSION) return { keys, storedKeys, state };
+  const state = validateState(await migrateToCurrentFormat(rawState, version), snapshot.keys);
+  if (version === FORMAT_VERSION) return { ...snapshot, state };
 
   // Migrating key by key could be interrupted and leave months of two formats under one version number.
   await writeGeneration(state);

@@ -12,38 +12,52 @@ import {
   SHARING_KEY,
   type GenerationKeys,
 } from './layout';
+import { parseJson } from './parseJson';
 
 export interface StorageSnapshot {
   keys: GenerationKeys;
-  /** The keys that hold state, including those of inactive generations. */
+  /** The keys that `rawState` was read from. */
   storedKeys: string[];
+  /** The keys of other generations: replaced data, or an interrupted replacement. */
+  inactiveKeys: string[];
   /** Neither migrated nor validated. A value that is not JSON is null here. */
   rawState: Record<string, unknown>;
 }
 
-function parseJson(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return null;
-  }
+// When iOS fails to read a key's file, it stops listing that key until the app restarts.
+// Without this list, a retry would succeed without the value and the next write would make its loss permanent.
+let unreadKeys: string[] = [];
+
+/** A key without a readable value maps to null. */
+async function readTexts(keys: string[]): Promise<Map<string, string | null>> {
+  unreadKeys = keys;
+  const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+  unreadKeys = entries.filter(([, text]) => text === null).map(([key]) => key);
+  return new Map(entries);
+}
+
+export async function readActiveGeneration(): Promise<string> {
+  return (await AsyncStorage.getItem(GENERATION_POINTER_KEY)) ?? FIRST_GENERATION;
 }
 
 export async function readSnapshot(): Promise<StorageSnapshot> {
-  const generation = await AsyncStorage.getItem(GENERATION_POINTER_KEY);
-  const keys = getGenerationKeys(generation ?? FIRST_GENERATION);
+  const generation = await readActiveGeneration();
+  const keys = getGenerationKeys(generation);
   const allKeys = await AsyncStorage.getAllKeys();
-  const generationKeys = allKeys.filter((key) => key.startsWith(keys.prefix));
-  const deviceKeys = allKeys.filter((key) => key === SHARING_KEY || key === COMMUNITY_CACHE_KEY);
-  const textByKey = new Map(await AsyncStorage.multiGet([GENERATION_POINTER_KEY, ...generationKeys, ...deviceKeys]));
+  const dataKeys = allKeys.filter((key) => key.startsWith(DATA_KEY_PREFIX));
+  const generationKeys = [...new Set([...dataKeys, ...unreadKeys])].filter((key) => key.startsWith(keys.prefix));
+  const storedKeys = [
+    ...generationKeys,
+    ...allKeys.filter((key) => key === SHARING_KEY || key === COMMUNITY_CACHE_KEY),
+  ];
+  const textByKey = await readTexts(storedKeys);
 
   function readValue(key: string, defaultValue: unknown): unknown {
-    const text = textByKey.get(key);
-    return text === undefined ? defaultValue : parseJson(text);
+    return textByKey.has(key) ? parseJson(textByKey.get(key) ?? '') : defaultValue;
   }
 
-  // The household is written first, so it can be absent only when nothing else of its generation is stored.
-  const isFirstRun = generation === null && generationKeys.length === 0;
+  // Data without a pointer to it is not a first run: opening empty would remove it as an inactive generation.
+  const isFirstRun = generation === FIRST_GENERATION && dataKeys.length === 0;
   const household = readValue(keys.household, isFirstRun ? { ...INITIAL_OWNER_DATA, version: FORMAT_VERSION } : null);
   const months = generationKeys
     .filter((key) => key.startsWith(keys.monthPrefix))
@@ -51,7 +65,8 @@ export async function readSnapshot(): Promise<StorageSnapshot> {
 
   return {
     keys,
-    storedKeys: [...allKeys.filter((key) => key.startsWith(DATA_KEY_PREFIX)), ...deviceKeys],
+    storedKeys,
+    inactiveKeys: dataKeys.filter((key) => !key.startsWith(keys.prefix)),
     rawState: {
       ...(typeof household === 'object' ? household : null),
       days: Object.fromEntries(months),

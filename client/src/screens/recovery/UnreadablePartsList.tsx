@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatAvatar } from '../../components/CatAvatar';
+import { IconDisc } from '../../components/IconDisc';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { joinDetails } from '../../components/RowText';
+import { sortByOrder } from '../../domain/collections';
+import { useFormatters } from '../../i18n/LocaleProvider';
+import type { UnreadablePartsError } from '../../store/persistence/errors';
+
+const OTHER_PARTS = [
+  { kind: 'settings', icon: 'options-outline' },
+  { kind: 'sharing', icon: 'people-outline' },
+] as const;
+
+export function UnreadablePartsList({ error }: { error: UnreadablePartsError }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const affectedCats = sortByOrder(error.readableData.cats).filter((cat) => error.listMonths(cat.id).length > 0);
+  return (
+    <ListSection>
+      {affectedCats.map((cat) => (
+        <ListRow
+          key={cat.id}
+          leading={<CatAvatar cat={cat} />}
+          title={cat.name}
+          subtitle={joinDetails(...error.listMonths(cat.id).map((month) => formatDate(`${month}-01`, 'monthYear')))}
+        />
+      ))}
+      {OTHER_PARTS.filter(({ kind }) => error.hasPart(kind)).map(({ kind, icon }) => (
+        <ListRow
+          key={kind}
+          leading={<IconDisc icon={icon} />}
+          title={t(`recovery.parts.${kind}.title`)}
+          subtitle={t(`recovery.parts.${kind}.effect`)}
+        />
+      ))}
+    </ListSection>
+  );
+}
