@@ -1,16 +1,4 @@
-import {
-  boolean,
-  date,
-  doublePrecision,
-  index,
-  integer,
-  pgMaterializedView,
-  pgTable,
-  primaryKey,
-  text,
-  timestamp,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const products = pgTable('products', {
   barcode: text('barcode').primaryKey(),
@@ -47,10 +35,3 @@ export const foodUsage = pgTable(
     index('food_usage_submitted_on_index').on(table.submittedOn),
   ],
 );
-
-/** Defined in migrations/0001_food_ranking.sql, because Drizzle cannot declare the indexes of a view. */
-export const foodRanking = pgMaterializedView('food_ranking', {
-  barcode: text('barcode').notNull(),
-  users: integer('users').notNull(),
-  avgDays: doublePrecision('avg_days').notNull(),
-}).existing();
