@@ -1,6 +1,15 @@
-import { getDatabaseUrl } from './temporaryDatabase';
+import { describeError } from '@mewtrition/server/src/commands/runCommand';
 
-/** Fails the run once, instead of once per test file, when `DATABASE_URL` is not set. */
-export default function checkDatabaseUrl(): void {
-  getDatabaseUrl();
+import { createTemporaryDatabase } from './temporaryDatabase';
+
+/** Fails the run with one message, instead of one per test, when no temporary database can be created. */
+export default async function checkDatabaseAccess(): Promise<void> {
+  try {
+    const temporaryDatabase = await createTemporaryDatabase();
+    await temporaryDatabase.drop();
+  } catch (error) {
+    // Vitest would report a thrown error under the misleading heading "No test files found".
+    console.error(`The server tests need PostgreSQL: ${describeError(error)}`);
+    process.exit(1);
+  }
 }

@@ -36,7 +36,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
 }
 
 /** Reads `DATABASE_URL` from the environment, or from `.env` in the working directory. */
-export function getDatabaseUrl(): string {
+function getDatabaseUrl(): string {
   dotenv.config({ quiet: true });
   if (!process.env.DATABASE_URL) {
     throw new Error(

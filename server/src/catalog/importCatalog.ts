@@ -79,7 +79,7 @@ async function* readProducts(
     throw new Error(`${filePath} has no products: expected one JSON object per line, with "code" and "product_name"`);
   }
   if (isLastRowInvalidJson) {
-    throw new Error(`${filePath} is truncated: its last row is not valid JSON`);
+    throw new Error(`${filePath} is truncated or is not JSON Lines: its last row is not valid JSON`);
   }
 }
 
@@ -95,7 +95,7 @@ async function upsertBatch(transaction: Transaction, batch: NumberedProduct[], r
         imageUrl: sql`coalesce(excluded.image_url, ${products.imageUrl})`,
         updatedAt: sql`now()`,
       },
-      // now() is constant within a transaction, so this skips barcodes of earlier batches without keeping them in memory.
+      // now() is constant within a transaction, so this skips the barcodes that earlier batches have written.
       setWhere: ne(products.updatedAt, sql`now()`),
     })
     .returning({ barcode: products.barcode });

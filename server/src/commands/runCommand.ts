@@ -8,7 +8,8 @@ export function runCommand(main: () => Promise<void>): void {
   });
 }
 
-function describeError(thrown: unknown): string {
+/** Returns the message of `thrown`, followed by the messages of its causes. */
+export function describeError(thrown: unknown): string {
   const error = unwrapQueryError(thrown);
   // A failed connection to a host with several addresses is an AggregateError with an empty message.
   if (error instanceof AggregateError) {
