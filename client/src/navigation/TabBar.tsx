@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../components/AppText';
+import { EdgeFade } from '../components/EdgeFade';
 import { Gradient } from '../components/Gradient';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -27,42 +28,45 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   if (isKeyboardVisible) return null;
 
   return (
-    <View style={[styles.bar, { bottom: insets.bottom + tabBarMetrics.bottomMargin }]}>
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon }) => {
-          const isSelected = state.routes[state.index]?.name === name;
-          const color = isSelected ? 'inverseAccent' : 'inverseTextSecondary';
-          return (
-            <Touchable
-              key={name}
-              label={t(`tabs.${name}`)}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View collapsable={false} style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
-                <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-              </View>
-              <AppText
-                variant="tabLabel"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+    <>
+      <EdgeFade edge="bottom" size={insets.bottom + tabBarMetrics.height} />
+      <View style={[styles.bar, { bottom: insets.bottom + tabBarMetrics.bottomMargin }]}>
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ name, icon }) => {
+            const isSelected = state.routes[state.index]?.name === name;
+            const color = isSelected ? 'inverseAccent' : 'inverseTextSecondary';
+            return (
+              <Touchable
+                key={name}
+                label={t(`tabs.${name}`)}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
               >
-                {t(`tabs.${name}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+                <View collapsable={false} style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+                  <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+                </View>
+                <AppText
+                  variant="tabLabel"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {t(`tabs.${name}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+        <Touchable label={t('tabs.scan')} onPress={() => navigation.navigate('Scanner', {})}>
+          <Gradient name="scanButton" style={styles.scanButton}>
+            <Icon name="barcode-outline" size={26} color="inverseText" />
+          </Gradient>
+        </Touchable>
       </View>
-      <Touchable label={t('tabs.scan')} onPress={() => navigation.navigate('Scanner', {})}>
-        <Gradient name="scanButton" style={styles.scanButton}>
-          <Icon name="barcode-outline" size={26} color="inverseText" />
-        </Gradient>
-      </Touchable>
-    </View>
+    </>
   );
 }
 

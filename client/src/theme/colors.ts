@@ -85,7 +85,7 @@ export const furColors = [
 ] as const;
 
 export const illustrationColors = {
-  avatarBackground: '#F0FDFA',
+  avatarBackground: '#DDFBF3',
   innerEar: '#FECDD3',
   nose: '#FB7185',
   kibble: '#B45309',

@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { themes, type Colors } from './colors';
 import { useTheme } from './ThemeProvider';
@@ -7,7 +7,10 @@ import { useTheme } from './ThemeProvider';
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByTheme = { light: buildStyles(themes.light.colors), dark: buildStyles(themes.dark.colors) };
+  const stylesByTheme = {
+    light: StyleSheet.create(buildStyles(themes.light.colors)),
+    dark: StyleSheet.create(buildStyles(themes.dark.colors)),
+  };
   return function useStyles(): Styles {
     return stylesByTheme[useTheme().name];
   };

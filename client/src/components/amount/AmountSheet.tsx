@@ -1,21 +1,20 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { listLeftoverShortcuts, listPackShortcuts, type AmountShortcut } from '../../domain/amounts';
 import { sumKcal } from '../../domain/calories';
 import type { Food } from '../../domain/schemas';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Chip, ChipRow } from '../Chip';
 import { FoodThumbnail } from '../FoodThumbnail';
 import { FieldError } from '../form/Field';
 import { Sheet } from '../Sheet';
 import { SheetActions, type Removal } from '../SheetActions';
+import { AmountShortcuts } from './AmountShortcuts';
 import { GramsStepper } from './GramsStepper';
 import { LeftoverFields } from './LeftoverFields';
 import { useAmountDraft } from './useAmountDraft';
+
+const TALL_SCREEN_HEIGHT = 840;
 
 interface AmountSheetProps {
   food: Food;
@@ -37,13 +36,12 @@ interface AmountSheetProps {
 
 export function AmountSheet(props: AmountSheetProps): ReactNode {
   const { food, kcalPer100g, servedGrams, getCaption, blockingError, removal, onClose } = props;
-  const { t } = useTranslation();
   const { grams, gramsText, leftoverTexts, error, setInput } = useAmountDraft(props.initialGrams);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const isFinished = useRef(false);
-  // On a small phone only the fields and Save fit above the keyboard.
+  // With the keyboard open, the sheet drops what would push the focused field or Save out of view.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const packShortcuts = listPackShortcuts(food);
+  const isFieldOnly = useWindowDimensions().height < TALL_SCREEN_HEIGHT && isKeyboardVisible;
 
   // The buttons can still be pressed during the exit animation.
   function finishOnce(applyChange: () => void): void {
@@ -58,47 +56,26 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
     if (grams !== null && !blockingError) finishOnce(() => props.onSave(grams));
   }
 
-  function renderShortcut({ name, grams: shortcutGrams }: AmountShortcut): ReactNode {
-    return (
-      <Chip
-        key={name}
-        label={t(`amount.${name}`)}
-        onPress={() => setInput(String(shortcutGrams))}
-        style={styles.chip}
-      />
-    );
-  }
-
   return (
     <Sheet title={food.name} subtitle={props.subtitle} leading={<FoodThumbnail food={food} />} onClose={onClose}>
-      <GramsStepper
-        text={gramsText}
-        kcal={sumKcal([{ grams: grams ?? 0, kcalPer100gSnapshot: kcalPer100g }])}
-        onChangeText={setInput}
-      />
+      {!(isFieldOnly && leftoverTexts) && (
+        <GramsStepper
+          text={gramsText}
+          kcal={sumKcal([{ grams: grams ?? 0, kcalPer100gSnapshot: kcalPer100g }])}
+          onChangeText={setInput}
+          onFocus={() => setInput(gramsText)}
+        />
+      )}
       {leftoverTexts && <LeftoverFields texts={leftoverTexts} onChange={setInput} />}
       <FieldError message={hasTriedToSave || gramsText !== '' || leftoverTexts ? error : undefined} />
       {!isKeyboardVisible && (
-        <>
-          {servedGrams !== undefined && (
-            <ChipRow>
-              {listLeftoverShortcuts(servedGrams).map(renderShortcut)}
-              <Chip
-                label={t('amount.leftSome')}
-                isSelected={leftoverTexts !== null}
-                onPress={() => setInput(leftoverTexts ?? { served: String(servedGrams), left: '' })}
-                style={styles.chip}
-              />
-            </ChipRow>
-          )}
-          {packShortcuts.length > 0 && <ChipRow>{packShortcuts.map(renderShortcut)}</ChipRow>}
-          {props.children}
-          {getCaption && (
-            <AppText color="textSecondary" align="center">
-              {getCaption(grams ?? 0)}
-            </AppText>
-          )}
-        </>
+        <AmountShortcuts food={food} servedGrams={servedGrams} leftoverTexts={leftoverTexts} onSelect={setInput} />
+      )}
+      {!isFieldOnly && props.children}
+      {!isKeyboardVisible && getCaption && (
+        <AppText color="textSecondary" align="center">
+          {getCaption(grams ?? 0)}
+        </AppText>
       )}
       <FieldError message={blockingError} />
       <SheetActions
@@ -109,7 +86,3 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
-});

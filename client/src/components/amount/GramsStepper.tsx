@@ -19,9 +19,10 @@ interface GramsStepperProps {
   text: string;
   kcal: number;
   onChangeText: (text: string) => void;
+  onFocus: () => void;
 }
 
-export function GramsStepper({ text, kcal, onChangeText }: GramsStepperProps): ReactNode {
+export function GramsStepper({ text, kcal, onChangeText, onFocus }: GramsStepperProps): ReactNode {
   const { t } = useTranslation();
   const { formatKcal } = useFormatters();
   const { colors } = useTheme();
@@ -46,6 +47,7 @@ export function GramsStepper({ text, kcal, onChangeText }: GramsStepperProps): R
           aria-label={t('amount.grams')}
           value={text}
           onChangeText={onChangeText}
+          onFocus={onFocus}
           placeholder="0"
           placeholderTextColor={colors.textSecondary}
           keyboardType="number-pad"
