@@ -19,6 +19,7 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch,
+    testEnvironment: '<rootDir>/test/app/environment.js',
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/nativeMocks.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/app/lifecycle.ts'],

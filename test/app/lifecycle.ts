@@ -10,6 +10,8 @@ const storageFunctions = Object.entries(AsyncStorage)
 let consoleMessages = [];
 
 beforeEach(async () => {
+  // Far from UTC, so that code which takes a UTC date for the local one fails.
+  setTimeZone('Pacific/Auckland');
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'] });
   jest.clearAllMocks();
   // A test injects storage faults with mockImplementation, which must not outlive it.

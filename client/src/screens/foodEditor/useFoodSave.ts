@@ -83,7 +83,7 @@ export function useFoodSave(options: FoodSaveOptions): (output: FoodFormOutput) 
     const selectedFoodId = storeFood(details, includesDistantRecords);
 
     const destination = options.destination ?? (await promptForDestination(fields.name));
-    if (destination) exitEditor(() => navigation.popTo('FoodPicker', { destination, selectedFoodId }));
-    else exitEditor();
+    if (!destination || destination.kind === 'library') exitEditor();
+    else exitEditor(() => navigation.popTo('FoodPicker', { destination, selectedFoodId }));
   };
 }

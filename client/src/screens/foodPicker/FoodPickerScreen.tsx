@@ -28,7 +28,7 @@ export function FoodPickerScreen({ navigation, route }: StackScreenProps<'FoodPi
   const isLibrary = destination.kind === 'library';
 
   function editFood(food: Food): void {
-    navigation.navigate('FoodEditor', { destination, foodId: food.id });
+    navigation.navigate('FoodEditor', { destination: { kind: 'library' }, foodId: food.id });
   }
 
   function selectFood(food: Food): void {

@@ -1,0 +1,11 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** Adds the global `setTimeZone(name)`. A test's own `process.env` is a copy, which does not affect `Date`. */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};
