@@ -5,22 +5,20 @@ import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Divider } from './Divider';
+import { HeadingRow } from './HeadingRow';
 
 interface ListSectionProps {
   title?: string;
+  titleAction?: ReactNode;
   footnote?: string;
   children: ReactNode;
 }
 
 /** One card of rows with a divider between them. */
-export function ListSection({ title, footnote, children }: ListSectionProps): ReactNode {
+export function ListSection({ title, titleAction, footnote, children }: ListSectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      {title !== undefined && (
-        <AppText variant="section" role="heading">
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <HeadingRow title={title}>{titleAction}</HeadingRow>}
       <Card style={styles.card}>
         {Children.map(Children.toArray(children), (row, index) => (
           <>

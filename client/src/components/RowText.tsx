@@ -13,11 +13,19 @@ export function joinDetails(...texts: (string | false | null | undefined)[]): st
   return texts.filter(Boolean).join(' · ');
 }
 
+interface RowTextProps {
+  title: string;
+  subtitle?: string;
+  maxTitleLines?: number;
+}
+
 /** The title and subtitle that fill the middle of a row. */
-export function RowText({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+export function RowText({ title, subtitle, maxTitleLines }: RowTextProps): ReactNode {
   return (
     <View style={styles.column}>
-      <AppText variant="rowTitle">{title}</AppText>
+      <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
+        {title}
+      </AppText>
       {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
     </View>
   );

@@ -37,7 +37,7 @@ export function AmountShortcuts({ food, servedGrams, leftoverTexts, onSelect }: 
           />
         </ChipRow>
       )}
-      {packShortcuts.length > 0 && <ChipRow>{packShortcuts.map(renderShortcut)}</ChipRow>}
+      {packShortcuts.length > 0 && !leftoverTexts && <ChipRow>{packShortcuts.map(renderShortcut)}</ChipRow>}
     </View>
   );
 }

@@ -66,9 +66,11 @@ export function GramsStepper({ text, kcal, onChangeText, onFocus }: GramsStepper
         >
           {t('units.g')}
         </AppText>
-        <AppText variant="rowValue" color="primary" align="center" aria-live="polite">
-          {formatKcal(kcal)}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="rowValue" color="primary" align="center">
+            {formatKcal(kcal)}
+          </AppText>
+        </View>
       </View>
       <StepButton icon="add" label={t('amount.increase')} onStep={() => stepGrams(1)} />
     </View>

@@ -26,7 +26,7 @@ export function MealCard({ food, subtitle, value, onPress }: MealCardProps): Rea
   const content = (
     <>
       <FoodThumbnail food={food} />
-      <RowText title={food.name} subtitle={subtitle} />
+      <RowText title={food.name} subtitle={subtitle} maxTitleLines={3} />
       <View style={[styles.value, isStacked && styles.stackedValue]}>
         <AppText variant="rowValue" color="primary">
           {value}

@@ -3,6 +3,7 @@ export const settings = {
   kcalPerDay: '{{kcal}} a day',
   noTarget: 'No target',
   paused: 'Paused',
+  reorder: 'Reorder',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
   feeding: 'Feeding',

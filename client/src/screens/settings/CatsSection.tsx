@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { CatAvatar } from '../../components/CatAvatar';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
@@ -20,6 +21,8 @@ export function CatsSection(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const cats = useAppSelector(selectCats);
+  const [isReordering, setIsReordering] = useState(false);
+  const isReorderable = cats.length > 1;
 
   function describeCat(cat: Cat): string {
     if (isPaused(cat)) return t('settings.paused');
@@ -28,8 +31,17 @@ export function CatsSection(): ReactNode {
       : t('settings.kcalPerDay', { kcal: formatKcal(cat.targetKcal) });
   }
 
+  const reorderToggle = (
+    <Button
+      label={t(isReordering ? 'common.done' : 'settings.reorder')}
+      variant="text"
+      isCompact
+      onPress={() => setIsReordering(!isReordering)}
+    />
+  );
+
   return (
-    <ListSection title={t('settings.cats')}>
+    <ListSection title={t('settings.cats')} titleAction={isReorderable && reorderToggle}>
       {cats.map((cat, index) => (
         <ListRow
           key={cat.id}
@@ -38,7 +50,8 @@ export function CatsSection(): ReactNode {
           subtitle={describeCat(cat)}
           onPress={() => navigation.navigate('CatEditor', { catId: cat.id })}
           trailing={
-            cats.length > 1 && (
+            isReorderable &&
+            isReordering && (
               <ReorderButtons
                 name={cat.name}
                 index={index}
