@@ -121,7 +121,6 @@ export const csv = {
     food: 'Food',
     kcalPer100g: 'kcal per 100 g',
   },
-  statuses: { planned: 'From the plan', edited: 'Edited', untracked: 'Not tracked', empty: 'No meals recorded' },
 } as const;
 
 export const dataStorage = {

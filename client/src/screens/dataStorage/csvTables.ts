@@ -1,26 +1,19 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { TFunction } from 'i18next';
 
 import { getCountedEntries, getDayKcal, sumGrams, sumMilliKcal } from '../../domain/calories';
 import { sortByOrder } from '../../domain/collections';
 import type { CsvRow } from '../../domain/csv';
 import { ALL_DATES, type DateKey } from '../../domain/dates';
 import { listRecords } from '../../domain/days';
+import { getDayStatus } from '../../domain/dayStatus';
 import { groupEntriesByTag } from '../../domain/mealGroups';
 import type { DayRecord, OwnerData } from '../../domain/schemas';
 import { toDisplayWeight } from '../../domain/weight';
+import type { Localizer } from '../../hooks/useLocalizer';
 import type { en } from '../../i18n/en';
-import type { Formatters } from '../../i18n/formatters';
 
 export type CsvTableName = keyof typeof en.csv.tables;
 type ColumnName = keyof typeof en.csv.columns;
-
-interface CsvSource {
-  data: OwnerData;
-  today: DateKey;
-  t: TFunction;
-  formatters: Formatters;
-}
 
 /** What follows the date, cat and status that start every row. */
 interface TableDefinition {
@@ -30,28 +23,22 @@ interface TableDefinition {
 
 const LEADING_COLUMNS: ColumnName[] = ['date', 'cat', 'status'];
 
-function getStatus(record: DayRecord): keyof typeof en.csv.statuses {
-  if (record.untracked) return 'untracked';
-  if (record.entries.length === 0) return 'empty';
-  return record.edited ? 'edited' : 'planned';
-}
-
-function defineDaysTable({ formatters }: CsvSource): TableDefinition {
+function defineDaysTable(localizer: Localizer): TableDefinition {
   return {
     columns: ['grams', 'kcal', 'targetKcal', 'weight', 'memo'],
     listRows(record) {
       const kcal = getDayKcal(record);
       const grams = kcal === null ? null : sumGrams(record.entries);
-      const weight = record.weightKg === null ? null : toDisplayWeight(record.weightKg, formatters.weightUnit);
+      const weight = record.weightKg === null ? null : toDisplayWeight(record.weightKg, localizer.weightUnit);
       return [[grams, kcal, record.targetKcal, weight, record.memo]];
     },
   };
 }
 
-function defineEntriesTable({ data, formatters }: CsvSource): TableDefinition {
+function defineEntriesTable(data: OwnerData, localizer: Localizer): TableDefinition {
   const foodNameById = new Map(data.foods.map((food) => [food.id, food.name]));
   const tags = sortByOrder(data.tags);
-  const formatTag = weakMapMemoize(formatters.formatTag);
+  const formatTag = weakMapMemoize(localizer.formatTag);
   return {
     columns: ['tag', 'food', 'grams', 'kcalPer100g', 'kcal'],
     listRows: (record) =>
@@ -69,17 +56,22 @@ function defineEntriesTable({ data, formatters }: CsvSource): TableDefinition {
 }
 
 /** Returns a header and, cat by cat in date order, at least one row for each record up to `today`. */
-export function buildCsvTable(tableName: CsvTableName, source: CsvSource): CsvRow[] {
-  const { data, today, t, formatters } = source;
-  const { columns, listRows } = tableName === 'days' ? defineDaysTable(source) : defineEntriesTable(source);
-  const unit = t(`units.${formatters.weightUnit}`);
+export function buildCsvTable(
+  tableName: CsvTableName,
+  data: OwnerData,
+  today: DateKey,
+  localizer: Localizer,
+): CsvRow[] {
+  const { t } = localizer;
+  const { columns, listRows } = tableName === 'days' ? defineDaysTable(localizer) : defineEntriesTable(data, localizer);
+  const unit = t(`units.${localizer.weightUnit}`);
   const header = [...LEADING_COLUMNS, ...columns].map((column) => t(`csv.columns.${column}`, { unit }));
-  const statusLabels = t('csv.statuses', { returnObjects: true });
+  const statusLabels = t('dayStatuses', { returnObjects: true });
   const emptyRow = columns.map(() => null);
 
   const rows = sortByOrder(data.cats).flatMap((cat) =>
     listRecords(data.days, cat.id, { ...ALL_DATES, lastDate: today }).flatMap((record) => {
-      const leadingCells = [record.date, cat.name, statusLabels[getStatus(record)]];
+      const leadingCells = [record.date, cat.name, statusLabels[getDayStatus(record)]];
       const recordRows = listRows(record);
       return (recordRows.length > 0 ? recordRows : [emptyRow]).map((cells) => [...leadingCells, ...cells]);
     }),

@@ -1,13 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { showFailureToast, showToast } from '../../components/toast';
 import { serializeCsv } from '../../domain/csv';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useLocalizer } from '../../hooks/useLocalizer';
 import { waitForRender } from '../../hooks/waitForRender';
-import { useFormatters } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import type { RootState } from '../../store/rootReducer';
 import { selectCats, selectToday } from '../../store/selectors';
@@ -15,8 +14,8 @@ import { buildCsvTable, type CsvTableName } from './csvTables';
 
 /** The share sheet takes one file, so the returned function first asks which table to export. */
 export function useCsvExport(): [exportCsv: () => Promise<void>, isExporting: boolean] {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const [{ decimalSeparator }] = useLocales();
   const { dialogs, documents } = useServices();
   const store = useStore<RootState>();
@@ -25,7 +24,7 @@ export function useCsvExport(): [exportCsv: () => Promise<void>, isExporting: bo
   async function shareTable(tableName: CsvTableName): Promise<void> {
     const data = store.getState();
     const today = selectToday(data);
-    const text = serializeCsv(buildCsvTable(tableName, { data, today, t, formatters }), decimalSeparator);
+    const text = serializeCsv(buildCsvTable(tableName, data, today, localizer), decimalSeparator);
     await documents.shareTextFile({ fileName: `Mewtrition-${tableName}-${today}.csv`, mimeType: 'text/csv', text });
   }
 
