@@ -26,7 +26,7 @@ async function failWrites(page) {
 test('your data', async ({ page, captureScreen }) => {
   await openApp(page, { seed: 'sample' });
   await pressControls(page, 'Settings');
-  await page.getByText('Your data').evaluate((heading) => heading.scrollIntoView());
+  await getControl(page, /^Restore from a backup/).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureScreen('data-settings');
   await pressControls(page, /^Export CSV/);
   await captureScreen('data-csv-choice');

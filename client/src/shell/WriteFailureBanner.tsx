@@ -8,6 +8,7 @@ import { showFailureToast } from '../components/toast';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { flushChanges } from '../store/thunks/storage';
 import { useTheme } from '../theme/ThemeProvider';
+import { spacing } from '../theme/tokens';
 
 /** Stays above `children` from a failed write until a write succeeds. */
 export function WriteFailureBanner({ children }: { children: ReactNode }): ReactNode {
@@ -24,7 +25,7 @@ export function WriteFailureBanner({ children }: { children: ReactNode }): React
   return (
     <>
       {hasWriteFailed && (
-        <View style={{ paddingTop: insets.top, backgroundColor: colors.errorSurface }}>
+        <View style={{ paddingTop: insets.top, paddingHorizontal: spacing.sm, backgroundColor: colors.errorSurface }}>
           <Notice
             tone="error"
             icon="alert-circle-outline"

@@ -40,6 +40,12 @@ export async function openStore(services: Services): Promise<OpenedStore> {
     return !store.getState().runtime.hasWriteFailed;
   }
 
+  async function replaceData(data: OwnerData): Promise<void> {
+    // The sharing state outlives the replacement, and a change to it may still be unwritten.
+    await flushStorage();
+    await engine.replaceData(data);
+  }
+
   const persistConfig = {
     key: 'root',
     storage: {
@@ -70,5 +76,5 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   await new Promise<void>((resolve) => (resolveRehydration = resolve));
 
   store.dispatch(fillMissingDays());
-  return { store, replaceData: engine.replaceData };
+  return { store, replaceData };
 }

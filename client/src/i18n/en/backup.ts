@@ -13,8 +13,9 @@ export const backup = {
 export const restore = {
   title: 'Restore from a backup',
   description: "Replace this phone's records",
+  screenTitle: 'Restore',
   startTitle: 'Choose your backup file',
-  startMessage: 'Its name starts with "Mewtrition-backup". You will see what it holds before anything changes.',
+  startMessage: 'Its name starts with "Mewtrition-backup". You\'ll see what it holds before anything changes.',
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
   checking: 'Checking the backup…',
@@ -53,7 +54,7 @@ export const restore = {
     },
     notBackup: {
       title: "This isn't a Mewtrition backup",
-      message: 'Look for a file whose name starts with "Mewtrition-backup". CSV and PDF files cannot be restored.',
+      message: 'Look for a file whose name starts with "Mewtrition-backup". CSV and PDF files can\'t be restored.',
     },
     truncated: {
       title: 'This backup is incomplete',
@@ -137,7 +138,7 @@ export const dataStorage = {
     },
     cloud: {
       title: 'Not in cloud backups',
-      text: 'iCloud and Google backups leave them out. Deleting the app or losing the phone loses them, so back up now and then.',
+      text: 'iCloud and Google backups leave out your records and photos. They go with a deleted app or a lost phone, so make a backup now and then.',
     },
     files: {
       title: 'Files you create',
@@ -157,7 +158,7 @@ export const dataStorage = {
     },
     sharing: {
       title: 'Sharing, if you turn it on',
-      text: "At most once a day, sends your foods' barcodes, the days each was used and a random install ID. Turning it off deletes them from the server.",
+      text: "At most once a day, sends each food's barcode, how many days you used it, and a random install ID. Turning it off deletes them from the server.",
     },
   },
 } as const;

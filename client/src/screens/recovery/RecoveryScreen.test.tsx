@@ -102,7 +102,7 @@ describe('with two corrupt months', () => {
     await renderApp();
 
     expect(screen.getByText('Momo')).toBeOnTheScreen();
-    expect(screen.getByText('November 2026 · December 2026')).toBeOnTheScreen();
+    expect(screen.getByText('November 2026\nDecember 2026')).toBeOnTheScreen();
   });
 
   test('continuing opens the rest with its photos', async () => {

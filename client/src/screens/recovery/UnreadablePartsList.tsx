@@ -5,8 +5,9 @@ import { CatAvatar } from '../../components/CatAvatar';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { joinDetails } from '../../components/RowText';
 import { sortByOrder } from '../../domain/collections';
+import type { YearMonth } from '../../domain/dates';
+import { getFirstDate } from '../../domain/months';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import type { UnreadablePartsError } from '../../store/persistence/errors';
 
@@ -18,6 +19,7 @@ const OTHER_PARTS = [
 export function UnreadablePartsList({ error }: { error: UnreadablePartsError }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const formatMonth = (month: YearMonth): string => formatDate(getFirstDate(month), 'monthYear');
   const affectedCats = sortByOrder(error.readableData.cats).filter((cat) => error.listMonths(cat.id).length > 0);
   return (
     <ListSection>
@@ -26,7 +28,7 @@ export function UnreadablePartsList({ error }: { error: UnreadablePartsError }):
           key={cat.id}
           leading={<CatAvatar cat={cat} />}
           title={cat.name}
-          subtitle={joinDetails(...error.listMonths(cat.id).map((month) => formatDate(`${month}-01`, 'monthYear')))}
+          subtitle={error.listMonths(cat.id).map(formatMonth).join('\n')}
         />
       ))}
       {OTHER_PARTS.filter(({ kind }) => error.hasPart(kind)).map(({ kind, icon }) => (

@@ -35,15 +35,19 @@ export function useRecoveryActions(error: unknown): RecoveryActions {
     await recoverReadableData(error, toDateKey(clock.getNow())).then(replaceData).catch(reportWriteFailure);
   });
 
-  const [startOver, isStartingOver] = useExclusiveAction(async () => {
+  const [deleteAllData, isDeleting] = useExclusiveAction(() =>
+    replaceData(INITIAL_OWNER_DATA).catch(reportWriteFailure),
+  );
+
+  async function startOver(): Promise<void> {
     const isConfirmed = await dialogs.showDialog({
       title: t('recovery.startOverTitle'),
       message: t('recovery.startOverMessage'),
       cancelLabel: t('common.cancel'),
       options: [{ label: t('recovery.startOverConfirm'), value: true, isDestructive: true }],
     });
-    if (isConfirmed) await replaceData(INITIAL_OWNER_DATA).catch(reportWriteFailure);
-  });
+    if (isConfirmed) await deleteAllData();
+  }
 
-  return { retryRead, continueWithRest, startOver, isBusy: isRetrying || isContinuing || isStartingOver };
+  return { retryRead, continueWithRest, startOver, isBusy: isRetrying || isContinuing || isDeleting };
 }

@@ -7,7 +7,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 export function RestoreLayout({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader title={t('restore.title')} />} footer={footer}>
+    <Screen header={<ScreenHeader title={t('restore.screenTitle')} />} footer={footer}>
       {children}
     </Screen>
   );

@@ -26,11 +26,11 @@ import { listRecords } from '../../domain/days';
 import { SEEDED_TAG_IDS } from '../../domain/initialData';
 import { tagDeleted } from '../actions';
 import { openStore } from '../openStore';
-import { catSaved } from '../slices/cats';
 import { entryAdded, entryGramsSaved } from '../slices/days';
 import { foodSaved } from '../slices/foods';
 import { fillMissingDays } from '../thunks/autoFill';
 import { deleteCat } from '../thunks/cats';
+import { enableSharing } from '../thunks/community';
 import { flushChanges } from '../thunks/storage';
 import { writeGeneration } from './writeGeneration';
 
@@ -243,6 +243,15 @@ describe('replacing all data', () => {
     await expect(writeGeneration(buildHistory(luna))).rejects.toThrow('manifest');
 
     expect((await readStoredState()).cats).toEqual([momo]);
+  });
+
+  test('an unwritten change to the sharing state is kept', async () => {
+    const { store, replaceData } = await openStore(createTestServices());
+    store.dispatch(enableSharing());
+
+    await replaceData(buildHistory(luna));
+
+    expect((await readStoredState()).sharing.shareCommunity).toBe(true);
   });
 
   test('the obsolete store writes nothing afterwards', async () => {
