@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { getControl, openApp, pressControls, typeText } from '../browser/actions';
 import { scrollToEnd, test } from './capture';
 
@@ -5,8 +7,8 @@ const PERIODS = ['1 week', '1 month', '3 months', '1 year'];
 
 async function tapChart(page, widthRatio) {
   const chart = getControl(page, /^(Weight|Calorie) graph/);
-  const { width } = await chart.boundingBox();
-  await chart.click({ position: { x: width * widthRatio, y: 225 } });
+  const { width, height } = await chart.boundingBox();
+  await chart.click({ position: { x: width * widthRatio, y: height / 2 } });
 }
 
 test('history before any record', async ({ page, captureScreen }) => {
@@ -37,7 +39,11 @@ test('calendar', async ({ page, captureScreen }) => {
   await captureScreen('calendar-past-month');
   await pressControls(page, /Choose a month$/);
   await captureScreen('calendar-month-sheet');
-  await pressControls(page, 'Close', 'Back to today', 'Luna');
+});
+
+test('calendar with most days over target', async ({ page, captureScreen }) => {
+  await openApp(page, { seed: 'sample' });
+  await pressControls(page, 'Luna', 'Calendar');
   await scrollToEnd(page);
   await captureScreen('calendar-over-target');
 });
@@ -85,4 +91,24 @@ test('vet report', async ({ page, captureScreen }) => {
   await page.evaluate(() => delete URL.createObjectURL);
   await pressControls(page, 'Share PDF');
   await captureScreen('vet-report-failed');
+});
+
+test('vet report pages', async ({ page, context }, { project }) => {
+  test.skip(project.name !== '390-light', 'The PDF does not depend on the phone or the theme.');
+  const longMemo = 'Ate slowly in the morning and left some jelly, but was playful by the evening. '.repeat(6);
+  await openApp(page, { seed: 'sample' });
+  await pressControls(page, 'Open Saturday, January 23');
+  for (const memo of [`${longMemo}\n\n${longMemo}`, '<b>Mo&mo</b> =1+1', 'w'.repeat(400), longMemo]) {
+    await typeText(page, 'Memo', memo);
+    await pressControls(page, 'Previous day');
+  }
+  await pressControls(page, 'Back', 'Graphs', 'Vet report');
+
+  for (const period of PERIODS) {
+    const [download] = await Promise.all([page.waitForEvent('download'), pressControls(page, period, 'Share PDF')]);
+    const reportPage = await context.newPage();
+    await reportPage.setContent(await readFile(await download.path(), 'utf8'));
+    await reportPage.pdf({ path: `screenshots/vet-report-${period.replace(' ', '-')}.pdf`, format: 'A4' });
+    await reportPage.close();
+  }
 });

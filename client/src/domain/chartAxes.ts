@@ -28,7 +28,7 @@ const VALUE_TICK_COUNT = 4;
 const VALUE_PADDING_RATIO = 0.05;
 
 /** Keeps a flat series readable, and a trivial difference from filling the plot. */
-const MIN_VALUE_SPANS = { kg: 0.2, lb: 0.4, kcal: 40 };
+const MIN_VALUE_SPANS = { kg: 0.2, lb: 0.4, kcal: 80 };
 
 /** Values are in kg or kcal. */
 export interface ValueAxis {

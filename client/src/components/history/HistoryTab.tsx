@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Cat } from '../../domain/schemas';
 import { useAppSelector } from '../../store/hooks';
 import { selectSelectedCat } from '../../store/selectors';
-import { MIN_TOUCH_SIZE, spacing, typography } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../Button';
 import { CatSwitcher } from '../CatSwitcher';
 import { HeadingRow } from '../HeadingRow';
@@ -33,13 +33,14 @@ export function HistoryTab({ title, noCatIcon, noCatMessage, getAction, renderCo
   );
   return (
     <Screen hasTabBar header={<TabHeader>{cat ? <CatSwitcher /> : heading}</TabHeader>}>
-      {cat && heading}
+      {cat && <View style={styles.heading}>{heading}</View>}
       {cat ? renderContent(cat) : <NoCatState icon={noCatIcon} message={noCatMessage} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // The pill takes no more height than the title, so the content does not move when it appears.
-  action: { marginVertical: (typography.title.lineHeight - MIN_TOUCH_SIZE) / 2, paddingHorizontal: spacing.md },
+  // Always as high as the pill, so the content does not move when the pill appears.
+  heading: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -spacing.xs },
+  action: { paddingHorizontal: spacing.md },
 });

@@ -39,6 +39,6 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }): React
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
 });

@@ -6,7 +6,7 @@ export const dayStatuses = {
 } as const;
 
 export const calendar = {
-  noCat: 'Each day of meals and weights will appear here.',
+  noCat: "Each day's meals and weight will appear here.",
   backToToday: 'Back to today',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

@@ -12,7 +12,7 @@ import type { DayRecord } from '../../domain/schemas';
 import { useLocalizer, type Localizer } from '../../hooks/useLocalizer';
 import type { ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, radii } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import { MARK_SIZE, OverTargetMark, StatusDisc, WeightMark } from './DayMarks';
 
 const DISC_SIZE = 38;
@@ -80,7 +80,7 @@ export function DayCell({ date, record, isToday, onPress }: DayCellProps): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2, paddingTop: 3 },
+  cell: { alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2, paddingTop: spacing.xs },
   // Smaller than the disc, so that today's status stays visible around it.
   today: {
     width: '86%',
@@ -90,5 +90,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: 2, height: MARK_SIZE },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 2, height: MARK_SIZE, marginTop: -1 },
 }));

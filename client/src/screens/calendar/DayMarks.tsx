@@ -33,7 +33,14 @@ export function WeightMark(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  disc: { maxWidth: '100%', aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  disc: {
+    maxWidth: '100%',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    overflow: 'hidden',
+  },
   empty: {},
   fromPlan: { backgroundColor: colors.track },
   edited: { backgroundColor: colors.track, borderWidth: 2, borderColor: colors.primary },

@@ -45,7 +45,7 @@ export function MonthView({ cat, month, onMonthChange }: MonthHeaderProps & { ca
       <Card style={styles.card}>
         <MonthHeader month={month} onMonthChange={onMonthChange} />
         <GestureDetector gesture={swipe}>
-          <View collapsable={false}>
+          <View>
             <MonthGrid
               month={month}
               records={records}

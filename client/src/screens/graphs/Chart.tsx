@@ -51,4 +51,4 @@ export function Chart({ series, selectionKey, onOpenDay }: ChartProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: 232 } });
+const styles = StyleSheet.create({ chart: { height: 224 } });

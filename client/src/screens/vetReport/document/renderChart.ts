@@ -12,7 +12,7 @@ import { html, type Html } from './html';
 import { paperColors } from './reportStyle';
 
 /** The size of the view box, which the page scales to its own width. */
-const CHART_SIZE: Size = { width: 540, height: 164 };
+const CHART_SIZE: Size = { width: 540, height: 184 };
 
 function renderTargetLine(path: string): Html {
   const stroke = paperColors.targetLine;
