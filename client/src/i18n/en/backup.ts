@@ -79,7 +79,7 @@ export const recovery = {
     },
     partial: {
       title: "Some data couldn't be read",
-      message: 'You can continue without it. A copy of the damaged data stays on this phone.',
+      message: 'If reopening the app does not help, continue without it. What is left of it stays on this phone.',
     },
     newerFormat: {
       title: 'Update Mewtrition',
@@ -138,7 +138,7 @@ export const dataStorage = {
     },
     cloud: {
       title: 'Not in cloud backups',
-      text: 'iCloud and Google backups leave out your records and photos. They go with a deleted app or a lost phone, so make a backup now and then.',
+      text: 'iCloud and Google backups leave out your records and photos. If you delete the app or lose the phone, only your own backup brings them back.',
     },
     files: {
       title: 'Files you create',
