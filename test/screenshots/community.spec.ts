@@ -1,5 +1,9 @@
 import { getControl, openApp, pressControls, typeText } from '../browser/actions';
-import { scrollToEnd, test } from './capture';
+import { test } from './capture';
+
+async function scrollToSharingSwitch(page) {
+  await getControl(page, 'Share my foods').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
 
 test('scanner', async ({ page, captureScreen }) => {
   await openApp(page, { seed: 'sample', camera: 'undetermined', network: 'stalled' });
@@ -35,17 +39,17 @@ test('community and sharing', async ({ page, captureScreen }) => {
   await pressControls(page, 'Community');
   await captureScreen('community');
   await pressControls(page, /^Sharing is off/);
-  await scrollToEnd(page);
+  await scrollToSharingSwitch(page);
   await captureScreen('sharing-off');
   await pressControls(page, 'Share my foods');
-  await scrollToEnd(page);
+  await scrollToSharingSwitch(page);
   await captureScreen('sharing-on');
   await pressControls(page, 'Back');
   await captureScreen('community-sharing-on');
 
   await openApp(page, { date: '2027-01-24', network: 'offline' });
   await pressControls(page, 'Settings', 'Share my foods');
-  await scrollToEnd(page);
+  await scrollToSharingSwitch(page);
   await captureScreen('sharing-pending-delete');
   await pressControls(page, 'Back', 'Community');
   await captureScreen('community-cached');

@@ -24,9 +24,9 @@ export const community = {
   loading: 'Loading the most used foods',
   lastUpdated: 'Last updated {{time}}',
   ownerCount_one: '{{count}} owner',
-  ownerCount_other: '{{count}} owners',
+  ownerCount_other: '{{count, number}} owners',
   averageDays_one: '{{count}} day on average',
-  averageDays_other: '{{count}} days on average',
+  averageDays_other: '{{count, number}} days on average',
   unnamedFood: 'Barcode {{barcode}}',
   addFood: 'Add to your foods',
   ownFood: 'In your foods',
@@ -34,14 +34,14 @@ export const community = {
   emptyMessage: 'A food appears here once at least 3 owners share it.',
   unreachableTitle: "Can't reach the service",
   unreachableMessage: 'Check your connection. The rest of the app works offline.',
-  outdated: "Couldn't update. This is the saved list.",
+  outdated: "Couldn't update the list.",
 } as const;
 
 export const sharing = {
   bannerOffTitle: 'Sharing is off',
   bannerOffMessage: 'Your foods are not counted.',
   bannerOnTitle: 'Sharing is on',
-  bannerOnMessage: 'Your foods count, anonymously.',
+  bannerOnMessage: 'Thanks for helping out.',
   bannerDeleteMessage: 'What you shared is waiting to be deleted.',
   toggle: 'Share my foods',
   toggleHint: 'Anonymous and optional',
@@ -49,7 +49,7 @@ export const sharing = {
     "At most once a day, the app sends each food's barcode and the number of days you used it, with a random install ID so that you are counted once.",
   consentPrivate: "Your cats' names, photos, weights, memos and amounts are never sent.",
   consentDelete: 'Turning sharing off deletes what you shared.',
-  lastSent: 'Last sent {{time}}. The next update is tomorrow.',
+  lastSent: 'Last sent {{time}}. The app sends again tomorrow.',
   pendingSubmit: 'Waiting to send. The app keeps trying while it is open.',
   pendingDelete: 'Waiting to delete what you shared. The app keeps trying while it is open.',
 } as const;
@@ -57,6 +57,7 @@ export const sharing = {
 export const productData = {
   title: 'Product data',
   credit: 'Open Pet Food Facts contributors',
-  licenses: 'Database: ODbL 1.0. Contents: DbCL 1.0. Images: CC BY-SA 3.0.',
+  licenses:
+    'The product database is licensed under ODbL 1.0, its contents under DbCL 1.0 and its images under CC BY-SA 3.0.',
   linkFailed: "{{url}} couldn't be opened.",
 } as const;

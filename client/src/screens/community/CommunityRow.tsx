@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FoodThumbnail } from '../../components/FoodThumbnail';
 import { Icon } from '../../components/Icon';
-import { joinDetails, joinLabels } from '../../components/RowText';
+import { joinLabels } from '../../components/RowText';
 import { Touchable } from '../../components/Touchable';
 import { findFoodByBarcode } from '../../domain/foods';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
@@ -26,10 +26,8 @@ export function CommunityRow({ food, rank }: { food: CommunityFood; rank: number
   // The backend gives an unknown product its barcode as its name.
   const name = food.name === barcode ? null : food.name;
   const title = name ?? t('community.unnamedFood', { barcode });
-  const details = [
-    t('community.ownerCount', { count: food.users }),
-    t('community.averageDays', { count: Math.round(food.avgDays) }),
-  ];
+  const ownersText = t('community.ownerCount', { count: food.users });
+  const daysText = t('community.averageDays', { count: Math.round(food.avgDays) });
 
   function openFood(): void {
     navigation.navigate('FoodEditor', ownFood ? { foodId: ownFood.id } : { product: { barcode, name, imageUrl } });
@@ -37,16 +35,23 @@ export function CommunityRow({ food, rank }: { food: CommunityFood; rank: number
 
   const texts = (
     <>
-      <AppText variant="rowTitle">{title}</AppText>
-      <AppText variant="caption" color="textSecondary">
-        {joinDetails(...details)}
+      <AppText variant="rowTitle" numberOfLines={isStackedLayout ? undefined : 4}>
+        {title}
       </AppText>
+      <View style={styles.details}>
+        <AppText variant="captionStrong" color="primary">
+          {ownersText}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {daysText}
+        </AppText>
+      </View>
     </>
   );
 
   return (
     <Touchable
-      label={joinLabels(title, ...details, t(isAdded ? 'community.ownFood' : 'community.addFood'))}
+      label={joinLabels(title, ownersText, daysText, t(isAdded ? 'community.ownFood' : 'community.addFood'))}
       onPress={openFood}
       style={styles.container}
     >
@@ -54,7 +59,7 @@ export function CommunityRow({ food, rank }: { food: CommunityFood; rank: number
         <AppText variant="label" color="textSecondary" style={styles.rank}>
           {rank}
         </AppText>
-        {ownFood ? <FoodThumbnail food={ownFood} previewUri={imageUrl} /> : <ProductThumbnail product={food} />}
+        {ownFood ? <FoodThumbnail food={ownFood} /> : <ProductThumbnail product={food} />}
         <View style={styles.texts}>{!isStackedLayout && texts}</View>
         <Icon name={isAdded ? 'checkmark-circle' : 'add-circle-outline'} size={26} />
       </View>
@@ -68,4 +73,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   rank: { minWidth: spacing.gutter },
   texts: { flex: 1, marginLeft: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

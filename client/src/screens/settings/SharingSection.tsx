@@ -27,16 +27,23 @@ const CONSENT_POINTS = [
 
 function SharingSwitch(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, gradients } = useTheme();
   const dispatch = useAppDispatch();
   const { shareCommunity } = useAppSelector(selectSharing);
+
+  function setSharing(isOn: boolean): void {
+    if (isOn) dispatch(enableSharing());
+    else dispatch(sharingDisabled());
+  }
+
   return (
     <Switch
-      aria-label={t('sharing.toggle')}
+      // Unlike View, Switch does not convert aria-label.
+      accessibilityLabel={t('sharing.toggle')}
       value={shareCommunity}
-      onValueChange={(isOn) => void (isOn ? dispatch(enableSharing()) : dispatch(sharingDisabled()))}
-      trackColor={{ false: colors.textSecondary, true: colors.primary }}
-      ios_backgroundColor={colors.textSecondary}
+      onValueChange={setSharing}
+      // The dark theme's primary color is too light behind a white thumb.
+      trackColor={{ false: colors.textSecondary, true: gradients.progress[1] }}
       thumbColor={colors.inverseText}
     />
   );
@@ -71,6 +78,7 @@ export function SharingSection(): ReactNode {
           trailing={<SharingSwitch />}
         />
         <View style={styles.consent}>
+          <SyncStatus />
           {CONSENT_POINTS.map(({ icon, textKey }) => (
             <View key={textKey} style={styles.point}>
               <Icon name={icon} size={18} color="textSecondary" />
@@ -79,7 +87,6 @@ export function SharingSection(): ReactNode {
               </AppText>
             </View>
           ))}
-          <SyncStatus />
         </View>
       </View>
       <ListRow
