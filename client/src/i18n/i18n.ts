@@ -4,7 +4,9 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Settings } from '../domain/schemas';
+import { de } from './de';
 import { en } from './en';
+import { ja } from './ja';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +16,7 @@ declare module 'i18next' {
 
 export type Language = Exclude<Settings['language'], 'system'>;
 
-const resources = { en: { translation: en }, ja: { translation: en }, de: { translation: en } };
+const resources = { en: { translation: en }, ja: { translation: ja }, de: { translation: de } };
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();

@@ -11,7 +11,7 @@ export const home = {
   totalCalories: 'Total calories',
   ofTarget: 'of {{target}}',
   leftForToday: 'Left for today',
-  overTarget: "{{kcal}} over today's target",
+  overTarget: "{{kcal}} kcal over today's target",
   setTarget: 'Set a calorie target',
   editPlan: 'Edit plan',
   noPlanTitle: "Set {{name}}'s daily plan",
@@ -87,8 +87,6 @@ export const plan = {
 export const dayDetail = {
   previousDay: 'Previous day',
   nextDay: 'Next day',
-  fromPlan: 'From plan',
-  edited: 'Edited',
   preview: "This day hasn't come yet. It will be recorded from the plan shown here.",
   previewEmpty: "This day hasn't come yet, and nothing is planned for it.",
   memo: 'Memo',

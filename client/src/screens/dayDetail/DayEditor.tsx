@@ -7,6 +7,7 @@ import { CalorieTotal } from '../../components/day/CalorieTotal';
 import { DayMeals } from '../../components/day/DayMeals';
 import { WeightCard } from '../../components/day/WeightCard';
 import { getDayKcal } from '../../domain/calories';
+import { getDayStatus } from '../../domain/dayStatus';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayRecord } from '../../store/selectors';
 import type { CatDay } from '../../store/slices/days';
@@ -26,7 +27,7 @@ export function DayEditor({ cat, date, onMemoTooLongChange }: DayEditorProps): R
         <CalorieTotal
           entries={record.entries}
           targetKcal={record.targetKcal}
-          detail={t(record.edited ? 'dayDetail.edited' : 'dayDetail.fromPlan')}
+          detail={t(`dayStatuses.${getDayStatus(record)}`)}
         />
       )}
       <WeightCard cat={cat} date={date} />

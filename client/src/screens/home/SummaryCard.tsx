@@ -72,7 +72,7 @@ export function SummaryCard({ cat, date }: CatDay): ReactNode {
         {kcalOver > 0 ? (
           <View style={styles.overTarget}>
             <AppText variant="captionStrong" color="warningText">
-              {t('home.overTarget', { kcal: formatKcal(kcalOver) })}
+              {t('home.overTarget', { kcal: kcalOver })}
             </AppText>
           </View>
         ) : (

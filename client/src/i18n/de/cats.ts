@@ -1,0 +1,22 @@
+export const catEditor = {
+  newTitle: 'Neue Katze',
+  editTitle: 'Katze bearbeiten',
+  name: 'Name',
+  furColor: 'Fellfarbe',
+  furColors: { ginger: 'Rot', gray: 'Grau', black: 'Schwarz', cream: 'Creme', brown: 'Braun' },
+  birthDate: 'Geburtsdatum',
+  targetKcal: 'Kalorienziel pro Tag',
+  targetKcalHint: 'Nimm den Wert aus der Tierarztpraxis, falls du einen hast.',
+  targetWeight: 'Zielgewicht',
+  save: 'Katze speichern',
+  pause: 'Aufzeichnung pausieren',
+  pauseHint: 'Neue Tage werden nicht eingetragen. Der Verlauf bleibt.',
+  paused: 'Die Aufzeichnung pausiert ab morgen',
+  resume: 'Aufzeichnung fortsetzen',
+  resumeHint: 'Es geht heute weiter. Pausierte Tage bleiben leer.',
+  delete: 'Katze löschen',
+  deleteTitle: '{{name}} löschen?',
+  deleteMessage:
+    'Der Plan und alle Mahlzeiten, Gewichte und Notizen von {{name}} werden entfernt. Das lässt sich nicht rückgängig machen.',
+  pauseInstead: 'Lieber pausieren',
+};

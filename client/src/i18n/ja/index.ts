@@ -1,0 +1,21 @@
+import type { Translation } from '../translation';
+import * as backup from './backup';
+import * as cats from './cats';
+import * as common from './common';
+import * as community from './community';
+import * as foods from './foods';
+import * as history from './history';
+import * as meals from './meals';
+import * as settings from './settings';
+
+// Japanese has a single plural form.
+export const ja: Translation<`${string}_one`> = {
+  ...common,
+  ...cats,
+  ...foods,
+  ...meals,
+  ...history,
+  ...community,
+  ...settings,
+  ...backup,
+};
