@@ -56,6 +56,12 @@ describe('expo config --type introspect', () => {
     expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
   });
 
+  test("Android removes the service that uploads the barcode scanner's metrics", () => {
+    expect(android.manifest.manifest.application[0].service).toContainEqual({
+      $: { 'android:name': expect.stringMatching(/\.TransportBackendDiscovery$/), 'tools:node': 'remove' },
+    });
+  });
+
   test('the Android storage limit is 200 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
