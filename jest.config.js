@@ -21,7 +21,7 @@ function createProject(platform, testMatch) {
     testMatch,
     testEnvironment: '<rootDir>/test/app/environment.js',
     transform: { '\\.mjs$': 'babel-jest' },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/nativeMocks.tsx'],
+    setupFiles: ['<rootDir>/test/app/nativeMocks.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/app/lifecycle.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join('|')})`,

@@ -1,4 +1,5 @@
 // Replaces the modules that need a phone, with each library's own mock where it ships one.
+import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -14,8 +14,7 @@ import {
 } from './dates';
 import { countRangeDays, DAYS_PER_WEEK, PRESET_DAY_COUNTS } from './ranges';
 import type { WeightUnit } from './schemas';
-import { convertFromKg } from './weight';
-import { convertToKg } from './weightDifference';
+import { convertFromKg, convertToKg } from './weight';
 
 export interface PlotArea {
   left: number;

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A local calendar date as YYYY-MM-DD. String comparison orders these chronologically. */
 export type DateKey = string;
@@ -17,13 +16,16 @@ export interface DateRange {
 
 export const ALL_DATES: DateRange = { firstDate: '0000-01-01', lastDate: '9999-12-31' };
 
+/** How far travel can move the local date back: time zones are at most 26 hours apart. */
+export const TIME_ZONE_SPAN_DAYS = 2;
+
 export function toDateKey(instant: Date): DateKey {
   return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns local noon, which exists on every date; daylight saving time skips midnight in some zones. */
 export function parseDateKey(date: DateKey): Date {
-  return parseISO(`${date}T12:00`);
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)), 12);
 }
 
 export function toYearMonth(date: DateKey): YearMonth {

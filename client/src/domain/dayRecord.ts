@@ -20,7 +20,7 @@ function getNextEntryId(record: DayRecord): number {
   return Math.max(0, ...record.entries.map((entry) => entry.id)) + 1;
 }
 
-export function setEntries(record: DayRecord, entries: MealEntry[]): DayRecord {
+function setEntries(record: DayRecord, entries: MealEntry[]): DayRecord {
   return { ...record, entries, edited: true };
 }
 

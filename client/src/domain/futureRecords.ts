@@ -1,10 +1,9 @@
-import { ALL_DATES, shiftDate, type DateKey } from './dates';
+import { ALL_DATES, shiftDate, TIME_ZONE_SPAN_DAYS, type DateKey } from './dates';
 import { listRecords } from './days';
 import type { DayRecord, Days } from './schemas';
 
-// Records after today exist only after the date has moved back. Time zones are at most 26 hours apart,
-// so travel explains two days. Beyond that the clock may now be wrong and the records real history.
-const TIME_ZONE_SPAN_DAYS = 2;
+// Records after today exist only after the date has moved back. Travel explains TIME_ZONE_SPAN_DAYS of that.
+// Beyond it, the clock may now be wrong and the records real history.
 
 /** The dates that a plan, calorie, target or pause change applies to. */
 export interface ChangeScope {

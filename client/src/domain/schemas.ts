@@ -124,8 +124,8 @@ const dayRecordSchema = z.object({
   entries: z.array(mealEntrySchema),
 });
 
-/** One cat's records of one month, by date. */
-export const monthRecordsSchema = z.record(z.string(), dayRecordSchema);
+/** One cat's records of one month, by date. Compiled, because every start validates the whole history. */
+export const monthRecordsSchema = z.compile(z.record(z.string(), dayRecordSchema));
 
 export const settingsSchema = z.object({
   lastFilledDate: dateKeySchema.nullable(),

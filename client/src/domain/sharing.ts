@@ -2,12 +2,9 @@ import { MAX_DAYS_USED, MAX_SUBMISSION_ITEMS, type UsageItem } from '@mewtrition
 
 import { getCountedEntries } from './calories';
 import type { Sharing } from './communitySchemas';
-import { countDaysBetween, type DateKey } from './dates';
+import { countDaysBetween, TIME_ZONE_SPAN_DAYS, type DateKey } from './dates';
 import { listAllRecords } from './days';
 import type { OwnerData } from './schemas';
-
-/** How far travel can move the local date back. A `lastSyncDate` further ahead came from a wrong clock. */
-const MAX_DATE_ROLLBACK_DAYS = 2;
 
 export type SharingRequest = 'delete' | 'submit';
 
@@ -19,7 +16,8 @@ export function getDueRequest(sharing: Sharing, today: DateKey): SharingRequest 
 
 function isSubmissionDue(lastSyncDate: DateKey | null, today: DateKey): boolean {
   if (lastSyncDate === null || lastSyncDate < today) return true;
-  return countDaysBetween(today, lastSyncDate) > MAX_DATE_ROLLBACK_DAYS;
+  // A lastSyncDate further ahead than travel explains came from a wrong clock.
+  return countDaysBetween(today, lastSyncDate) > TIME_ZONE_SPAN_DAYS;
 }
 
 /** Counts, for each barcode, the dates up to `today` on which any cat had more than 0 g. The most used come first. */

@@ -6,7 +6,7 @@ import {
   type CalorieSummary,
   type WeightSummary,
 } from '../../domain/statistics';
-import { subtractDisplayedWeights } from '../../domain/weightDifference';
+import { subtractDisplayedWeights } from '../../domain/weight';
 import type { Localizer } from '../../hooks/useLocalizer';
 
 // Calendar, Graphs and the vet report word their figures here, so that they always agree.

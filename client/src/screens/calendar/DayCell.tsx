@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -34,10 +34,11 @@ interface DayCellProps {
   date: DateKey;
   record: DayRecord | undefined;
   isToday: boolean;
-  onPress: () => void;
+  onOpenDay: (date: DateKey) => void;
 }
 
-export function DayCell({ date, record, isToday, onPress }: DayCellProps): ReactNode {
+/** Memoized, so that an edit renders one cell and not the whole month. */
+export const DayCell = memo(function DayCell({ date, record, isToday, onOpenDay }: DayCellProps): ReactNode {
   const localizer = useLocalizer();
   const { t, formatDate, formatNumber } = localizer;
   const styles = useStyles();
@@ -57,7 +58,7 @@ export function DayCell({ date, record, isToday, onPress }: DayCellProps): React
         isToday && t('home.today'),
         record && describeRecord(record, localizer),
       )}
-      onPress={onPress}
+      onPress={() => onOpenDay(date)}
       style={styles.cell}
     >
       <StatusDisc status={status} isOverTarget={isOver} size={DISC_SIZE}>
@@ -77,7 +78,7 @@ export function DayCell({ date, record, isToday, onPress }: DayCellProps): React
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2, paddingTop: spacing.xs },

@@ -50,7 +50,7 @@ export function MonthGrid({ month, records, onOpenDay }: MonthGridProps): ReactN
                   date={date}
                   record={records.find((record) => record.date === date)}
                   isToday={date === today}
-                  onPress={() => onOpenDay(date)}
+                  onOpenDay={onOpenDay}
                 />
               )}
             </View>

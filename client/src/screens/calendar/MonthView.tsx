@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,6 +9,7 @@ import { Gradient } from '../../components/Gradient';
 import { createHorizontalPan } from '../../components/history/horizontalPan';
 import { StatisticRow } from '../../components/history/StatisticRow';
 import { describeWeightChange, listCalorieStatistics } from '../../components/history/statisticTexts';
+import type { DateKey } from '../../domain/dates';
 import { getMonthRange, shiftMonth } from '../../domain/months';
 import type { Cat } from '../../domain/schemas';
 import { summarizeCalories, summarizeWeights } from '../../domain/statistics';
@@ -29,6 +30,10 @@ export function MonthView({ cat, month, onMonthChange }: MonthHeaderProps & { ca
     ...listCalorieStatistics(summarizeCalories(records), localizer),
     describeWeightChange(summarizeWeights(records), localizer),
   ];
+  const openDay = useCallback(
+    (date: DateKey) => navigation.navigate('DayDetail', { catId: cat.id, date }),
+    [navigation, cat.id],
+  );
   const swipe = createHorizontalPan()
     .withTestId('month-swipe')
     .onEnd(({ translationX }, isCompleted) => {
@@ -46,11 +51,7 @@ export function MonthView({ cat, month, onMonthChange }: MonthHeaderProps & { ca
         <MonthHeader month={month} onMonthChange={onMonthChange} />
         <GestureDetector gesture={swipe}>
           <View>
-            <MonthGrid
-              month={month}
-              records={records}
-              onOpenDay={(date) => navigation.navigate('DayDetail', { catId: cat.id, date })}
-            />
+            <MonthGrid month={month} records={records} onOpenDay={openDay} />
           </View>
         </GestureDetector>
         <Divider />
