@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
+import { clampToRange } from '../domain/limits';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { typography, type TextVariant } from '../theme/tokens';
 
-// As in the systems' own text scaling, text that is already large grows less than body text.
-const LARGE_FONT_SIZE = 20;
-const LARGE_FONT_MAX_SCALE = 1.4;
-const MAX_SCALE = 2;
+/** As in the systems' own text scaling, body text doubles and text that is already large grows less. */
+function getMaxScale(fontSize: number): number {
+  return clampToRange((2 * typography.body.fontSize) / fontSize, { min: 1.4, max: 2 });
+}
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,7 +21,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? LARGE_FONT_MAX_SCALE : MAX_SCALE}
+      maxFontSizeMultiplier={getMaxScale(typography[variant].fontSize)}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { keepUnitsWithNumbers } from '../i18n/lineBreaks';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/tokens';
@@ -30,7 +31,7 @@ export function Notice({ icon, message, tone = 'info', action }: NoticeProps): R
     <View style={[styles.notice, { backgroundColor: useTheme().colors[background] }]}>
       <Icon name={icon} color={accent} />
       <AppText variant="label" color={text} role={tone === 'error' ? 'alert' : undefined} style={styles.message}>
-        {message}
+        {keepUnitsWithNumbers(message)}
       </AppText>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>

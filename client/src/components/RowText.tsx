@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { keepUnitsWithNumbers } from '../i18n/lineBreaks';
 import { AppText } from './AppText';
 
 /** Joins the texts of a row into the one label that a screen reader announces. */
@@ -26,7 +27,7 @@ export function RowText({ title, subtitle, maxTitleLines }: RowTextProps): React
       <AppText variant="rowTitle" numberOfLines={maxTitleLines}>
         {title}
       </AppText>
-      {subtitle ? <AppText color="textSecondary">{subtitle}</AppText> : null}
+      {subtitle ? <AppText color="textSecondary">{keepUnitsWithNumbers(subtitle)}</AppText> : null}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import type { Language } from './i18n';
 
 const DATE_LOCALES = { en: enUS, ja, de };
 
-export type DateStyle = keyof typeof en.datePatterns;
+type DateStyle = keyof typeof en.datePatterns;
 
 export interface Formatters {
   language: Language;

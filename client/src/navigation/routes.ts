@@ -32,7 +32,7 @@ export type StackParams = {
   DayDetail: { catId: string; date: DateKey };
   UntrackedRange: { catId: string; date: DateKey };
   VetReport: { catId: string };
-  Settings: undefined;
+  Settings: { isSharingFirst: true } | undefined;
   Labels: { kind: 'categories' | 'tags' };
   DataStorage: undefined;
   Restore: undefined;

@@ -1,6 +1,6 @@
 import { Alert, type AlertButton } from 'react-native';
 
-export interface DialogOption<Value> {
+interface DialogOption<Value> {
   label: string;
   value: Value;
   isDestructive?: boolean;

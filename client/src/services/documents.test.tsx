@@ -30,7 +30,7 @@ test('sharePdf prints A4 pages with margins', async () => {
   await deviceDocuments.sharePdf({ fileName: 'Momo.pdf', html: 'report' });
 
   const margins = { top: 40, right: 40, bottom: 40, left: 40 };
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: 'report', width: 595, height: 842, margins });
+  expect(printToFileAsync).toHaveBeenCalledWith({ html: 'report', width: 595, height: 842, margins, textZoom: 100 });
 });
 
 test('sharePdf replaces an earlier file of the same name', async () => {

@@ -3,9 +3,15 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
-// Only iOS reads this option. Android takes its margins from the document's @page rule, which iOS ignores.
-const IOS_MARGINS_IN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+const PRINT_OPTIONS = {
+  // A4, in points.
+  width: 595,
+  height: 842,
+  // Only iOS reads this. Android takes its margins from the document's @page rule, which iOS ignores.
+  margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  // Keeps the layout independent of Android's system font size.
+  textZoom: 100,
+};
 
 export interface TextFile {
   fileName: string;
@@ -39,7 +45,7 @@ function getShareableFile(fileName: string): File {
 
 export const deviceDocuments: Documents = {
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS, margins: IOS_MARGINS_IN_POINTS });
+    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
     const file = getShareableFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

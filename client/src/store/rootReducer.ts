@@ -25,7 +25,7 @@ export const rootReducer = combineSlices(
   runtimeSlice,
 );
 
-export interface ThunkContext extends Services {
+interface ThunkContext extends Services {
   /** Writes pending changes now and resolves to whether all of them are stored. */
   flushStorage: () => Promise<boolean>;
 }

@@ -30,10 +30,7 @@ export function selectSelectedCat(state: RootState): Cat | undefined {
   return selectCat(state, state.settings.selectedCatId) ?? selectCats(state)[0];
 }
 
-export const selectPlanItems = createSelector(
-  [selectAllPlanItems, (_: RootState, catId: string) => catId],
-  filterPlanItems,
-);
+const selectPlanItems = createSelector([selectAllPlanItems, (_: RootState, catId: string) => catId], filterPlanItems);
 
 export const selectPlanEntries = createSelector([selectPlanItems, selectFoods], createPlanEntries);
 

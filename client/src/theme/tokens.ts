@@ -16,7 +16,7 @@ export const shadows = {
 
 export const PRESS_SPRING = { damping: 18, stiffness: 320, mass: 1 };
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { sumKcal } from '../../domain/calories';
 import type { Food } from '../../domain/schemas';
+import { keepUnitsWithNumbers } from '../../i18n/lineBreaks';
 import { AppText } from '../AppText';
 import { FoodThumbnail } from '../FoodThumbnail';
 import { FieldError } from '../form/Field';
@@ -74,7 +75,7 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
       {!isFieldOnly && props.children}
       {!isKeyboardVisible && getCaption && (
         <AppText color="textSecondary" align="center">
-          {getCaption(grams ?? 0)}
+          {keepUnitsWithNumbers(getCaption(grams ?? 0))}
         </AppText>
       )}
       <FieldError message={blockingError} />

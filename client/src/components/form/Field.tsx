@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { keepUnitsWithNumbers } from '../../i18n/lineBreaks';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 
@@ -12,7 +13,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 
   return message ? (
     <AppText color="error" role="alert">
-      {message}
+      {keepUnitsWithNumbers(message)}
     </AppText>
   ) : null;
 }

@@ -11,7 +11,7 @@ export const home = {
   totalCalories: 'Kalorien gesamt',
   ofTarget: 'von {{target}}',
   leftForToday: 'Heute noch übrig',
-  overTarget: '{{kcal}} kcal über dem heutigen Ziel',
+  overTarget: '{{kcal}} kcal über dem Tagesziel',
   setTarget: 'Kalorienziel festlegen',
   editPlan: 'Plan ändern',
   noPlanTitle: 'Tagesplan für {{name}}',
@@ -64,7 +64,7 @@ export const amount = {
 
 export const plan = {
   title: 'Tagesplan für {{name}}',
-  subtitle: 'Wird jeden Tag für dich eingetragen',
+  subtitle: 'Wird täglich eingetragen',
   underTarget: '{{kcal}} unter dem Ziel',
   overTarget: '{{kcal}} über dem Ziel',
   onTarget: 'Genau im Ziel',

@@ -24,7 +24,10 @@ export function SharingBanner(): ReactNode {
   const message = shareCommunity ? t('sharing.bannerOnMessage') : offMessage;
 
   return (
-    <Touchable label={joinLabels(title, message, t('common.settings'))} onPress={() => navigation.navigate('Settings')}>
+    <Touchable
+      label={joinLabels(title, message, t('common.settings'))}
+      onPress={() => navigation.navigate('Settings', { isSharingFirst: true })}
+    >
       <Gradient name="panel" style={styles.banner}>
         <IconDisc icon={shareCommunity ? 'people-outline' : 'lock-closed-outline'} size={44} background="surface" />
         <RowText title={title} subtitle={message} />

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { getFood } from '../../domain/foods';
 import type { Food } from '../../domain/schemas';
 import { listSearchableFoods, searchFoods } from '../../domain/search';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectFoods } from '../../store/selectors';
@@ -21,6 +22,7 @@ import { NewPortionSheet } from './NewPortionSheet';
 export function FoodPickerScreen({ navigation, route }: StackScreenProps<'FoodPicker'>): ReactNode {
   const { destination, selectedFoodId } = route.params;
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const foods = useAppSelector(selectFoods);
   const [filter, setFilter] = useState(NO_FILTER);
   const searchableFoods = useMemo(() => listSearchableFoods(foods), [foods]);
@@ -47,7 +49,7 @@ export function FoodPickerScreen({ navigation, route }: StackScreenProps<'FoodPi
   );
 
   const footer = (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !isStacked && styles.row]}>
       <Button
         label={t('foodPicker.scan')}
         icon="barcode-outline"
@@ -100,6 +102,7 @@ export function FoodPickerScreen({ navigation, route }: StackScreenProps<'FoodPi
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  footer: { flexDirection: 'row', gap: spacing.sm },
+  footer: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

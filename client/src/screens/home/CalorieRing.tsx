@@ -7,6 +7,7 @@ import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { getKcalOverTarget, getTargetProgress } from '../../domain/calories';
+import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
 import { useFormatters } from '../../i18n/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -28,6 +29,7 @@ export function CalorieRing({ kcal, targetKcal }: { kcal: number; targetKcal: nu
   const { t } = useTranslation();
   const { formatKcal, formatKcalOfTarget, formatNumber } = useFormatters();
   const { colors, gradients } = useTheme();
+  const isStacked = useIsStackedLayout();
   const gradientId = useId();
   const isOverTarget = getKcalOverTarget(kcal, targetKcal) > 0;
   const [startColor, endColor] = isOverTarget ? gradients.overTarget : gradients.progress;
@@ -51,7 +53,7 @@ export function CalorieRing({ kcal, targetKcal }: { kcal: number; targetKcal: nu
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      style={styles.ring}
+      style={[styles.ring, !isStacked && styles.besideFigures]}
     >
       <Svg viewBox={`0 0 ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
         <Defs>
@@ -80,9 +82,9 @@ export function CalorieRing({ kcal, targetKcal }: { kcal: number; targetKcal: nu
 }
 
 const styles = StyleSheet.create({
+  besideFigures: { maxWidth: '54%' },
   ring: {
     width: SIZE,
-    maxWidth: '54%',
     aspectRatio: 1,
     alignSelf: 'center',
     alignItems: 'center',

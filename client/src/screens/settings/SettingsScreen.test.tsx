@@ -1,12 +1,4 @@
-import {
-  buildCat,
-  buildData,
-  buildDayRecord,
-  pressControl,
-  pressControls,
-  renderApp,
-  restartApp,
-} from '@mewtrition/test/app';
+import { buildCat, buildData, buildDayRecord, pressControls, renderApp, restartApp } from '@mewtrition/test/app';
 import { screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
@@ -17,6 +9,14 @@ test.each(['Home', 'Calendar', 'Graphs', 'Community'])('the %s tab opens Setting
   await pressControls(tabName, 'Settings');
 
   expect(screen.getByRole('heading', { name: 'Cats' })).toBeOnTheScreen();
+});
+
+test("Community's banner opens Settings with sharing at the top", async () => {
+  await renderApp({ data: buildData() });
+
+  await pressControls('Community', /^Sharing is off/);
+
+  expect(screen.getAllByRole('heading')[1]).toHaveTextContent('Community');
 });
 
 test('reordering cats changes the cat switcher and keeps the selection', async () => {
