@@ -1,8 +1,7 @@
 import { max } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 
 import { listDistantRecords } from '../domain/futureRecords';
-import { useFormatters } from '../i18n/LocaleProvider';
+import { useLocalizer } from '../i18n/LocaleProvider';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/hooks';
 import { selectDays, selectToday } from '../store/selectors';
@@ -12,8 +11,7 @@ import { selectDays, selectToday } from '../store/selectors';
  * or to null when the owner cancels. It asks only if such records exist.
  */
 export function useDistantRecordsPrompt(): (catIds: string[]) => Promise<boolean | null> {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const { dialogs } = useServices();
   const days = useAppSelector(selectDays);
   const today = useAppSelector(selectToday);

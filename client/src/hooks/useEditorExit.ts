@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../services/ServicesContext';
+import { useConfirmation } from './useConfirmation';
 
 /**
  * Asks before the back button, the back swipe or Android's back discards unsaved changes.
@@ -10,16 +10,16 @@ import { useServices } from '../services/ServicesContext';
  */
 export function useEditorExit(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmation();
   const navigation = useNavigation();
   const isExitAllowed = useRef(false);
 
-  function confirmDiscard(): Promise<boolean | null> {
-    return dialogs.showDialog({
+  function confirmDiscard(): Promise<boolean> {
+    return confirmAction({
       title: t('prompts.discardTitle'),
       message: t('prompts.discardMessage'),
+      confirmLabel: t('prompts.discard'),
       cancelLabel: t('prompts.keepEditing'),
-      options: [{ label: t('prompts.discard'), value: true, isDestructive: true }],
     });
   }
 

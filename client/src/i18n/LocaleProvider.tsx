@@ -3,10 +3,10 @@ import { createContext, use, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import type { Settings } from '../domain/schemas';
-import { createFormatters, type Formatters } from './formatters';
 import { createI18n, resolveLanguage } from './i18n';
+import { createLocalizer, type Localizer } from './localizer';
 
-const FormattersContext = createContext<Formatters | null>(null);
+const LocalizerContext = createContext<Localizer | null>(null);
 
 interface LocaleProviderProps extends Pick<Settings, 'language' | 'weightUnit'> {
   children: ReactNode;
@@ -16,19 +16,19 @@ export function LocaleProvider({ language, weightUnit, children }: LocaleProvide
   const systemLanguage = resolveLanguage(useLocales().map((locale) => locale.languageCode));
   const activeLanguage = language === 'system' ? systemLanguage : language;
   const i18n = useMemo(() => createI18n(activeLanguage), [activeLanguage]);
-  const formatters = useMemo(
-    () => createFormatters(i18n.t, activeLanguage, weightUnit),
+  const localizer = useMemo(
+    () => createLocalizer(i18n.t, activeLanguage, weightUnit),
     [i18n, activeLanguage, weightUnit],
   );
   return (
     <I18nextProvider i18n={i18n}>
-      <FormattersContext value={formatters}>{children}</FormattersContext>
+      <LocalizerContext value={localizer}>{children}</LocalizerContext>
     </I18nextProvider>
   );
 }
 
-export function useFormatters(): Formatters {
-  const formatters = use(FormattersContext);
-  if (!formatters) throw new Error('useFormatters requires a LocaleProvider ancestor');
-  return formatters;
+export function useLocalizer(): Localizer {
+  const localizer = use(LocalizerContext);
+  if (!localizer) throw new Error('useLocalizer requires a LocaleProvider ancestor');
+  return localizer;
 }

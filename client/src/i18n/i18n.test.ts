@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { parseGroupedDecimal } from '../domain/numbers';
 import { de } from './de';
 import { en } from './en';
-import { createFormatters } from './formatters';
 import { createI18n, resolveLanguage } from './i18n';
 import { ja } from './ja';
+import { createLocalizer } from './localizer';
 
-function getFormatters(language) {
-  return createFormatters(createI18n(language).t, language, 'kg');
+function getLocalizer(language) {
+  return createLocalizer(createI18n(language).t, language, 'kg');
 }
 
 /** Replaces each message with its sorted placeholders. Japanese has no singular, so those keys are left out. */
@@ -37,14 +37,14 @@ test.each([
   ['de', '9. Januar 2027'],
   ['ja', '2027年1月9日'],
 ])('a date in %s is %s', (language, expected) => {
-  expect(getFormatters(language).formatDate('2027-01-09', 'long')).toBe(expected);
+  expect(getLocalizer(language).formatDate('2027-01-09', 'long')).toBe(expected);
 });
 
 test.each([
   ['en', '4.20'],
   ['de', '4,20'],
 ])('a weight in %s is %s', (language, expected) => {
-  expect(getFormatters(language).formatWeightValue(4.2)).toBe(expected);
+  expect(getLocalizer(language).formatWeightValue(4.2)).toBe(expected);
 });
 
 test.each([
@@ -61,7 +61,7 @@ test.each(['<b>Mo&mo</b>', '{{name}}', '$t(common.ok)', '$&'])('the name %s stay
 });
 
 test.each(['en', 'de', 'ja'])('in %s, the text of a number field parses back to its value', (language) => {
-  const { formatFieldNumber } = getFormatters(language);
+  const { formatFieldNumber } = getLocalizer(language);
   const property = fc.property(fc.nat(2_000_000), (thousandths) => {
     expect(parseGroupedDecimal(formatFieldNumber(thousandths / 1000))).toBe(thousandths / 1000);
   });

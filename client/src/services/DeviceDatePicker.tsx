@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { parseDateKey, toDateKey, type DateKey } from '../domain/dates';
-import { useFormatters } from '../i18n/LocaleProvider';
+import { useLocalizer } from '../i18n/LocaleProvider';
 import { useTheme } from '../theme/ThemeProvider';
 
 export interface DatePickerProps {
@@ -16,7 +16,7 @@ export interface DatePickerProps {
 /** An inline calendar on iOS. On Android it is a dialog, which is open while this component is mounted. */
 export function DeviceDatePicker({ value, maximumDate, onChange, onClose }: DatePickerProps): ReactNode {
   const theme = useTheme();
-  const { language } = useFormatters();
+  const { language } = useLocalizer();
 
   function selectDate(_event: unknown, instant: Date): void {
     if (Platform.OS === 'android') onClose();

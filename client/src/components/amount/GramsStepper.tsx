@@ -1,12 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { clampToRange, GRAMS_RANGE } from '../../domain/limits';
 import { parseGroupedDecimal } from '../../domain/numbers';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing, typography } from '../../theme/tokens';
@@ -23,8 +22,7 @@ interface GramsStepperProps {
 }
 
 export function GramsStepper({ text, kcal, onChangeText, onFocus }: GramsStepperProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatKcal } = useFormatters();
+  const { t, formatKcal } = useLocalizer();
   const { colors } = useTheme();
   const styles = useStyles();
 

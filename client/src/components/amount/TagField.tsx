@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectTags } from '../../store/selectors';
 import { Chip, ChipRow } from '../Chip';
@@ -13,8 +12,7 @@ interface TagFieldProps {
 }
 
 export function TagField({ tagId, onChange }: TagFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocalizer();
   const tags = useAppSelector(selectTags);
   return (
     <Field label={t('amount.meal')}>

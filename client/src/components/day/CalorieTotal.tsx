@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getKcalOverTarget, getKcalUnderTarget, getTargetProgress, sumGrams, sumKcal } from '../../domain/calories';
 import type { MealEntry } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -20,8 +19,7 @@ interface CalorieTotalProps {
 
 /** The kcal and grams of a plan or a day, with a bar against the target. */
 export function CalorieTotal({ entries, targetKcal, detail }: CalorieTotalProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatGrams, formatKcal, formatKcalOfTarget, formatNumber } = useFormatters();
+  const { t, formatGrams, formatKcal, formatKcalOfTarget, formatNumber } = useLocalizer();
   const styles = useStyles();
   const kcal = sumKcal(entries);
   const grams = formatGrams(sumGrams(entries));

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sumKcal } from '../../domain/calories';
 import type { MealEntry } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { joinDetails } from '../RowText';
 import type { MealCardTexts } from './MealCard';
 import { MealGroups } from './MealGroups';
@@ -15,8 +14,7 @@ interface EntryGroupsProps {
 
 /** A day's cards: grams under the name, with the planned grams when they differ, and kcal at the end. */
 export function EntryGroups({ entries, onPressEntry }: EntryGroupsProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatGrams, formatKcal } = useFormatters();
+  const { t, formatGrams, formatKcal } = useLocalizer();
 
   function getCardTexts(entry: MealEntry): MealCardTexts {
     const differsFromPlan = entry.fromPlan && entry.grams !== entry.originalGrams;

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getServedGrams } from '../../domain/amounts';
 import { sumKcal } from '../../domain/calories';
 import { setEntryGrams } from '../../domain/dayRecord';
 import { getFood } from '../../domain/foods';
 import type { MealEntry } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDayRecord, selectFoods, selectTags, selectToday } from '../../store/selectors';
 import { entryGramsSaved, entryRemovalUndone, entryRemoved, type CatDay } from '../../store/slices/days';
@@ -20,8 +19,7 @@ export interface OpenedEntry extends CatDay {
 
 /** The Amount sheet for one recorded meal entry. */
 export function EntrySheet({ cat, date, entry, onClose }: OpenedEntry & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate, formatGrams, formatKcalOfTarget, formatTag } = useFormatters();
+  const { t, formatDate, formatGrams, formatKcalOfTarget, formatTag } = useLocalizer();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const record = useAppSelector((state) => selectDayRecord(state, cat, date));

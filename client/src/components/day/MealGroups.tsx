@@ -5,7 +5,7 @@ import { sumKcal } from '../../domain/calories';
 import { getFood } from '../../domain/foods';
 import { groupEntriesByTag } from '../../domain/mealGroups';
 import type { Food, MealEntry } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectFoods, selectTags } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
@@ -22,7 +22,7 @@ interface MealGroupsProps {
 
 /** Food cards under a heading for each meal tag. */
 export function MealGroups({ entries, getCardTexts, onPressEntry }: MealGroupsProps): ReactNode {
-  const { formatKcal, formatTag } = useFormatters();
+  const { formatKcal, formatTag } = useLocalizer();
   const foods = useAppSelector(selectFoods);
   const tags = useAppSelector(selectTags);
 

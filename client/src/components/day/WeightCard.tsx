@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -8,7 +7,7 @@ import { findPreviousWeight } from '../../domain/days';
 import { WEIGHT_KG_RANGE } from '../../domain/limits';
 import { useAutoSavedText } from '../../hooks/useAutoSavedText';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDayRecord, selectDays } from '../../store/selectors';
 import { weightSaved, type CatDay } from '../../store/slices/days';
@@ -22,23 +21,23 @@ import { RowText } from '../RowText';
 
 /** Key it by cat and date: unmounting saves a typed weight for the cat and date that it was typed for. */
 export function WeightCard({ cat, date }: CatDay): ReactNode {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const isStacked = useIsStackedLayout();
   const dispatch = useAppDispatch();
   const storedKg = useAppSelector((state) => selectDayRecord(state, cat, date).weightKg);
   const previous = useAppSelector((state) => findPreviousWeight(selectDays(state), cat.id, date), shallowEqual);
   const { inputProps, error } = useAutoSavedText(
-    storedKg === null ? '' : formatters.formatWeightValue(storedKg),
-    createWeightField(t, formatters, WEIGHT_KG_RANGE, storedKg),
+    storedKg === null ? '' : localizer.formatWeightValue(storedKg),
+    createWeightField(localizer, WEIGHT_KG_RANGE, storedKg),
     (weightKg) => dispatch(weightSaved({ cat, date, weightKg })),
   );
 
   const previousText =
     previous &&
     t('weight.previous', {
-      weight: formatters.formatWeight(previous.weightKg),
-      date: formatters.formatDate(previous.date, isSameYear(previous.date, date) ? 'monthDay' : 'medium'),
+      weight: localizer.formatWeight(previous.weightKg),
+      date: localizer.formatDate(previous.date, isSameYear(previous.date, date) ? 'monthDay' : 'medium'),
     });
 
   return (
@@ -51,7 +50,7 @@ export function WeightCard({ cat, date }: CatDay): ReactNode {
         <Input
           {...inputProps}
           label={t('weight.title')}
-          unit={t(`units.${formatters.weightUnit}`)}
+          unit={t(`units.${localizer.weightUnit}`)}
           keyboardType="decimal-pad"
           selectTextOnFocus
           frameStyle={isStacked ? styles.stackedFrame : styles.frame}

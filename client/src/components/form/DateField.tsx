@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { DateKey } from '../../domain/dates';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -21,8 +20,7 @@ interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({ value, maximumDate, onChange, onClear, ...fieldProps }: DateFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const { DatePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = value === null ? t('common.chooseDate') : formatDate(value, 'long');

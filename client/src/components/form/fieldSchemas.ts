@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { isInRange, type NumberRange } from '../../domain/limits';
 import { parseDecimal, parseInteger } from '../../domain/numbers';
 import { parseWeightKg } from '../../domain/weight';
-import type { Formatters } from '../../i18n/formatters';
+import type { Localizer } from '../../i18n/localizer';
 
 // Each schema turns the text of a field into its value, or into the message shown beneath the field.
 
@@ -38,8 +38,7 @@ export function createIntegerField(t: TFunction, range: NumberRange): z.ZodType<
 }
 
 export function createDecimalField(
-  t: TFunction,
-  { formatNumber }: Formatters,
+  { t, formatNumber }: Localizer,
   range: NumberRange,
   parse: (text: string) => number | null = parseDecimal,
 ): z.ZodType<number, string> {
@@ -49,8 +48,7 @@ export function createDecimalField(
 
 /** Gives kg. Text that still shows `storedKg` gives exactly that value, so display rounding never changes it. */
 export function createWeightField(
-  t: TFunction,
-  { formatWeight, formatWeightValue, weightUnit }: Formatters,
+  { t, formatWeight, formatWeightValue, weightUnit }: Localizer,
   rangeKg: NumberRange,
   storedKg: number | null,
 ): z.ZodType<number | null, string> {

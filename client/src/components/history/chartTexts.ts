@@ -3,7 +3,7 @@ import { extent } from 'd3-array';
 import type { AxisFormat } from '../../domain/chartGeometry';
 import type { ChartSeries, Metric, SeriesPoint } from '../../domain/chartSeries';
 import { isSameYear, type DateRange } from '../../domain/dates';
-import type { Localizer } from '../../hooks/useLocalizer';
+import type { Localizer } from '../../i18n/localizer';
 
 export function formatDateRange({ firstDate, lastDate }: DateRange, { t, formatDate }: Localizer): string {
   if (firstDate === lastDate) return formatDate(lastDate, 'medium');

@@ -7,7 +7,7 @@ import {
   type WeightSummary,
 } from '../../domain/statistics';
 import { subtractDisplayedWeights } from '../../domain/weight';
-import type { Localizer } from '../../hooks/useLocalizer';
+import type { Localizer } from '../../i18n/localizer';
 
 // Calendar, Graphs and the vet report word their figures here, so that they always agree.
 

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { toYearMonth, type DateKey, type YearMonth } from '../../domain/dates';
 import { listMonthWeeks } from '../../domain/months';
 import type { DayRecord } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
@@ -21,7 +21,7 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ month, records, onOpenDay }: MonthGridProps): ReactNode {
-  const { formatDate } = useFormatters();
+  const { formatDate } = useLocalizer();
   const today = useAppSelector(selectToday);
   const weeks = listMonthWeeks(month, useCalendars()[0].firstWeekday ?? SUNDAY);
   return (

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { PeriodStepper } from '../../components/PeriodStepper';
 import { joinLabels } from '../../components/RowText';
 import { Touchable } from '../../components/Touchable';
 import type { YearMonth } from '../../domain/dates';
 import { getFirstDate, shiftMonth } from '../../domain/months';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { MonthSheet } from './MonthSheet';
-import { PeriodStepper } from './PeriodStepper';
 
 export interface MonthHeaderProps {
   month: YearMonth;

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
+import { PeriodStepper } from '../../components/PeriodStepper';
 import { Sheet } from '../../components/Sheet';
 import type { YearMonth } from '../../domain/dates';
 import { getFirstDate, getYear, listMonthsOfYear } from '../../domain/months';
-import { useLocalizer } from '../../hooks/useLocalizer';
-import { PeriodStepper } from './PeriodStepper';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 interface MonthSheetProps {
   selectedMonth: YearMonth;

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -10,7 +9,7 @@ import { useDistantRecordsPrompt } from '../../hooks/useDistantRecordsPrompt';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useImageStorage } from '../../hooks/useImageStorage';
 import { useSaveAction } from '../../hooks/useSaveAction';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCat, selectCats } from '../../store/selectors';
@@ -21,17 +20,17 @@ import { CatLifecycleActions } from './CatLifecycleActions';
 
 export function CatEditorScreen({ route }: StackScreenProps<'CatEditor'>): ReactNode {
   const { catId } = route.params;
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const dispatch = useAppDispatch();
   const cat = useAppSelector((state) => selectCat(state, catId));
   const catCount = useAppSelector(selectCats).length;
   const storeImage = useImageStorage();
   const promptForDistantRecords = useDistantRecordsPrompt();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createCatFormSchema(t, formatters, cat)),
+    resolver: zodResolver(createCatFormSchema(localizer, cat)),
     // Switching the weight unit converts a stored target, and keeps a typed one as typed.
-    values: getCatFormValues(formatters, cat, catCount),
+    values: getCatFormValues(localizer, cat, catCount),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const exitEditor = useEditorExit(formState.isDirty);

@@ -9,8 +9,8 @@ import { getDayStatus } from '../../domain/dayStatus';
 import { groupEntriesByTag } from '../../domain/mealGroups';
 import type { DayRecord, OwnerData } from '../../domain/schemas';
 import { toDisplayWeight } from '../../domain/weight';
-import type { Localizer } from '../../hooks/useLocalizer';
 import type { en } from '../../i18n/en';
+import type { Localizer } from '../../i18n/localizer';
 
 export type CsvTableName = keyof typeof en.csv.tables;
 type ColumnName = keyof typeof en.csv.columns;

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CatAvatar } from '../../components/CatAvatar';
-import { IconButton } from '../../components/IconButton';
+import { PeriodStepper } from '../../components/PeriodStepper';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { shiftDate } from '../../domain/dates';
 import { useEditorExit } from '../../hooks/useEditorExit';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectCat, selectToday } from '../../store/selectors';
@@ -20,8 +19,7 @@ import { DayPreview } from './DayPreview';
 
 export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDetail'>): ReactNode {
   const { catId, date } = route.params;
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const cat = useAppSelector((state) => selectCat(state, catId));
   const today = useAppSelector(selectToday);
   // A memo that is too long cannot be saved, so leaving the day would lose it.
@@ -29,31 +27,24 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
   useEditorExit(isMemoTooLong);
   if (!cat) return null;
 
-  function renderArrow(dayOffset: -1 | 1): ReactNode {
-    return (
-      <IconButton
-        icon={dayOffset < 0 ? 'chevron-back' : 'chevron-forward'}
-        label={t(dayOffset < 0 ? 'dayDetail.previousDay' : 'dayDetail.nextDay')}
-        variant="tinted"
-        disabled={isMemoTooLong}
-        onPress={() => navigation.setParams({ date: shiftDate(date, dayOffset) })}
-      />
-    );
-  }
-
   return (
     <Screen header={<ScreenHeader title={cat.name} action={<CatAvatar cat={cat} size={MIN_TOUCH_SIZE} />} />}>
-      <Card style={styles.dateRow}>
-        {renderArrow(-1)}
-        <View accessible role="heading" aria-live="polite" style={styles.date}>
-          <AppText variant="section" align="center">
-            {date === today ? t('home.today') : formatDate(date, 'weekday')}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {formatDate(date, 'long')}
-          </AppText>
-        </View>
-        {renderArrow(1)}
+      <Card style={styles.dateCard}>
+        <PeriodStepper
+          previousLabel={t('dayDetail.previousDay')}
+          nextLabel={t('dayDetail.nextDay')}
+          disabled={isMemoTooLong}
+          onStep={(offset) => navigation.setParams({ date: shiftDate(date, offset) })}
+        >
+          <View accessible role="heading">
+            <AppText variant="section" align="center" numberOfLines={1} adjustsFontSizeToFit>
+              {date === today ? t('home.today') : formatDate(date, 'weekday')}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {formatDate(date, 'long')}
+            </AppText>
+          </View>
+        </PeriodStepper>
       </Card>
       {date > today ? (
         <DayPreview cat={cat} />
@@ -65,6 +56,5 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
 }
 
 const styles = StyleSheet.create({
-  dateRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  date: { flex: 1 },
+  dateCard: { padding: spacing.md },
 });

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { Field } from '../../components/form/Field';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectCategories } from '../../store/selectors';
 
@@ -14,8 +13,7 @@ interface CategoryFieldProps {
 
 /** Pressing the selected category clears it. */
 export function CategoryField({ categoryId, onChange }: CategoryFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocalizer();
   const categories = useAppSelector(selectCategories);
   if (categories.length === 0) return null;
   return (

@@ -1,11 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/form/Field';
 import { OptionCards, type Option } from '../../components/OptionCards';
 import { listCorrectableRecords, type CorrectionExtent } from '../../domain/propagation';
 import type { Food } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectDays, selectToday } from '../../store/selectors';
 
@@ -17,8 +16,7 @@ interface CorrectionFieldProps {
 
 /** Asks which recorded days take a food's changed calories. It shows nothing if no day has the old value. */
 export function CorrectionField({ food, value, onChange }: CorrectionFieldProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatKcal } = useFormatters();
+  const { t, formatKcal } = useLocalizer();
   const days = useAppSelector(selectDays);
   const today = useAppSelector(selectToday);
   const dates = useMemo(

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import type { Food } from '../../domain/schemas';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAllPlanItems, selectCats } from '../../store/selectors';
@@ -11,6 +12,7 @@ import { deleteFood } from '../../store/thunks/foods';
 export function DeleteFoodButton({ food, onDeleted }: { food: Food; onDeleted: () => void }): ReactNode {
   const { t } = useTranslation();
   const { dialogs } = useServices();
+  const confirmAction = useConfirmation();
   const dispatch = useAppDispatch();
   const planItems = useAppSelector(selectAllPlanItems);
   const catsWithFood = useAppSelector(selectCats).filter((cat) =>
@@ -27,11 +29,10 @@ export function DeleteFoodButton({ food, onDeleted }: { food: Food; onDeleted: (
   }
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('foodEditor.deleteTitle', { name: food.name }),
       message: t('foodEditor.deleteMessage'),
-      cancelLabel: t('common.cancel'),
-      options: [{ label: t('common.delete'), value: true, isDestructive: true }],
+      confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
     onDeleted();

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/form/Field';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { AnalysisFields } from './AnalysisFields';
 import type { EnergyFormOutput } from './energyForm';
 import type { FoodForm } from './foodForm';
@@ -15,8 +14,7 @@ const PRINTED_BASES = ['per100g', 'perKg', 'perPack'] as const;
 
 /** `result` is undefined while the fields are incomplete or invalid. */
 export function EnergySection({ form, result }: { form: FoodForm; result: EnergyFormOutput | undefined }): ReactNode {
-  const { t } = useTranslation();
-  const { formatFoodEnergy } = useFormatters();
+  const { t, formatFoodEnergy } = useLocalizer();
   const [basis, setBasis] = useEnergyOption(form, 'basis');
   // Returning from the estimate restores this, so that the typed calories keep their meaning.
   const [basisBeforeEstimate, setBasisBeforeEstimate] = useState<typeof basis>('per100g');

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { FoodThumbnail } from '../../components/FoodThumbnail';
@@ -12,7 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { CorrectionExtent } from '../../domain/propagation';
 import { useEditorExit } from '../../hooks/useEditorExit';
 import { useSaveAction } from '../../hooks/useSaveAction';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { StackScreenProps } from '../../navigation/routes';
 import { getPreviewUri } from '../../services/imageDraft';
 import { useAppSelector } from '../../store/hooks';
@@ -28,16 +27,16 @@ import { useFoodSave } from './useFoodSave';
 
 export function FoodEditorScreen({ route }: StackScreenProps<'FoodEditor'>): ReactNode {
   const { destination, foodId, product } = route.params;
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const food = useAppSelector(selectFoods).find(({ id }) => id === foodId);
   const [correctionExtent, setCorrectionExtent] = useState<CorrectionExtent>('none');
 
-  const defaultValues = getFoodFormValues(formatters, food, product);
-  const form = useForm({ defaultValues, resolver: createFoodResolver(t, formatters, defaultValues.barcode) });
+  const defaultValues = getFoodFormValues(localizer, food, product);
+  const form = useForm({ defaultValues, resolver: createFoodResolver(localizer, defaultValues.barcode) });
   const { control, formState, handleSubmit, setValue } = form;
   const values = useWatch({ control }) as FoodFormValues;
-  const energy = createEnergySchema(t, formatters, values).safeParse(values).data;
+  const energy = createEnergySchema(localizer, values).safeParse(values).data;
 
   const exitEditor = useEditorExit(formState.isDirty);
   const saveFood = useFoodSave({

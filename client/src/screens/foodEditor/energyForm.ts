@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { createDecimalField, createParsedField, makeOptional } from '../../components/form/fieldSchemas';
@@ -14,7 +13,7 @@ import {
 import { KCAL_PER_100G_RANGE, PERCENT_RANGE } from '../../domain/limits';
 import { parseDecimal, parseGroupedDecimal } from '../../domain/numbers';
 import type { EnergyLabel, Food, PackSize } from '../../domain/schemas';
-import type { Formatters } from '../../i18n/formatters';
+import type { Localizer } from '../../i18n/localizer';
 
 export interface EnergyFormValues extends Record<keyof NutrientAnalysis, string> {
   basis: EnergyLabel['basis'];
@@ -26,15 +25,11 @@ export interface EnergyFormValues extends Record<keyof NutrientAnalysis, string>
 
 export type EnergyFormOutput = Pick<Food, 'kcalPer100g' | 'energyLabel' | 'packSize'>;
 
-function createPackSizeField(
-  t: TFunction,
-  formatters: Formatters,
-  values: EnergyFormValues,
-): z.ZodType<PackSize | null> {
+function createPackSizeField(localizer: Localizer, values: EnergyFormValues): z.ZodType<PackSize | null> {
   const unit = values.packUnit;
   // "1.500" groups thousands in grams, but no pack holds thousands of ounces.
   const parse = unit === 'g' ? parseGroupedDecimal : parseDecimal;
-  const field = createDecimalField(t, formatters, PACK_AMOUNT_RANGES[unit], parse).transform((amount) => ({
+  const field = createDecimalField(localizer, PACK_AMOUNT_RANGES[unit], parse).transform((amount) => ({
     amount,
     unit,
   }));
@@ -42,8 +37,7 @@ function createPackSizeField(
 }
 
 function createPrintedEnergySchema(
-  t: TFunction,
-  { formatKcal }: Formatters,
+  { t, formatKcal }: Localizer,
   { basis, energyUnit }: Omit<PrintedEnergy, 'energy'>,
   packSizeField: z.ZodType<PackSize | null>,
 ): z.ZodType<EnergyFormOutput> {
@@ -63,11 +57,10 @@ function createPrintedEnergySchema(
 }
 
 function createEstimateSchema(
-  t: TFunction,
-  formatters: Formatters,
+  localizer: Localizer,
   packSizeField: z.ZodType<PackSize | null>,
 ): z.ZodType<EnergyFormOutput> {
-  const percentField = createDecimalField(t, formatters, PERCENT_RANGE);
+  const percentField = createDecimalField(localizer, PERCENT_RANGE);
   return z
     .object({
       proteinPercent: percentField,
@@ -80,7 +73,7 @@ function createEstimateSchema(
     .transform(({ packSize, ...analysis }, context): EnergyFormOutput => {
       const sum = sumNutrientPercent(analysis);
       if (sum > PERCENT_RANGE.max) {
-        const message = t('energy.sumTooHigh', { sum: formatters.formatNumber(sum) });
+        const message = localizer.t('energy.sumTooHigh', { sum: localizer.formatNumber(sum) });
         context.addIssue({ code: 'custom', path: ['moisturePercent'], message });
         return z.NEVER;
       }
@@ -89,19 +82,15 @@ function createEstimateSchema(
 }
 
 /** Which fields apply, and how they are read, depends on the basis and the units in `values`. */
-export function createEnergySchema(
-  t: TFunction,
-  formatters: Formatters,
-  values: EnergyFormValues,
-): z.ZodType<EnergyFormOutput> {
+export function createEnergySchema(localizer: Localizer, values: EnergyFormValues): z.ZodType<EnergyFormOutput> {
   const { basis, energyUnit } = values;
-  const packSizeField = createPackSizeField(t, formatters, values);
+  const packSizeField = createPackSizeField(localizer, values);
   return basis === 'estimate'
-    ? createEstimateSchema(t, formatters, packSizeField)
-    : createPrintedEnergySchema(t, formatters, { basis, energyUnit }, packSizeField);
+    ? createEstimateSchema(localizer, packSizeField)
+    : createPrintedEnergySchema(localizer, { basis, energyUnit }, packSizeField);
 }
 
-export function getEnergyFormValues({ formatFieldNumber }: Formatters, food: Food | undefined): EnergyFormValues {
+export function getEnergyFormValues({ formatFieldNumber }: Localizer, food: Food | undefined): EnergyFormValues {
   const label = food?.energyLabel;
   const analysis = label?.basis === 'estimate' ? label : undefined;
   const printedEnergy = label?.basis === 'estimate' ? undefined : label;

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { parseTypedBarcode } from '@mewtrition/contract';
-import type { TFunction } from 'i18next';
 import type { Resolver, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createNameField, createParsedField, makeOptional } from '../../components/form/fieldSchemas';
 import { MAX_FOOD_NAME_LENGTH } from '../../domain/limits';
 import type { Food } from '../../domain/schemas';
-import type { Formatters } from '../../i18n/formatters';
+import type { Localizer } from '../../i18n/localizer';
 import type { ProductPrefill } from '../../navigation/routes';
 import { NO_IMAGE, type ImageDraft } from '../../services/imageDraft';
 import { createEnergySchema, getEnergyFormValues, type EnergyFormOutput, type EnergyFormValues } from './energyForm';
@@ -25,9 +24,9 @@ export interface FoodFormOutput extends EnergyFormOutput, Pick<Food, 'name' | 'c
 
 export type FoodForm = UseFormReturn<FoodFormValues, unknown, FoodFormOutput>;
 
-export function getFoodFormValues(formatters: Formatters, food?: Food, product?: ProductPrefill): FoodFormValues {
+export function getFoodFormValues(localizer: Localizer, food?: Food, product?: ProductPrefill): FoodFormValues {
   return {
-    ...getEnergyFormValues(formatters, food),
+    ...getEnergyFormValues(localizer, food),
     name: food?.name ?? product?.name ?? '',
     image: { ...NO_IMAGE, fileName: food?.imageUri ?? null, remoteUrl: product?.imageUrl ?? null },
     categoryId: food?.categoryId ?? null,
@@ -36,10 +35,10 @@ export function getFoodFormValues(formatters: Formatters, food?: Food, product?:
 }
 
 export function createFoodResolver(
-  t: TFunction,
-  formatters: Formatters,
+  localizer: Localizer,
   initialBarcode: string,
 ): Resolver<FoodFormValues, unknown, FoodFormOutput> {
+  const { t } = localizer;
   // An untouched barcode is already normalized. Parsing it as typed could take a scanned EAN-8 for a UPC-E.
   const parseBarcode = (text: string): string | null => (text === initialBarcode ? text : parseTypedBarcode(text));
   const identitySchema = z.object({
@@ -50,7 +49,7 @@ export function createFoodResolver(
   });
 
   return (values, context, options) => {
-    const fieldsSchema: z.ZodType<FoodFormOutput> = identitySchema.and(createEnergySchema(t, formatters, values));
+    const fieldsSchema: z.ZodType<FoodFormOutput> = identitySchema.and(createEnergySchema(localizer, values));
     return zodResolver(fieldsSchema as z.ZodType<FoodFormOutput, FoodFormValues>)(values, context, options);
   };
 }

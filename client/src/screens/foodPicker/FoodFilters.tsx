@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Input } from '../../components/form/Input';
 import { IconButton } from '../../components/IconButton';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectCategories } from '../../store/selectors';
 import { spacing } from '../../theme/tokens';
@@ -24,8 +23,7 @@ export function FoodFilters({
   filter: FoodFilter;
   onChange: (filter: FoodFilter) => void;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocalizer();
   const categories = useAppSelector(selectCategories);
   const options = [
     { categoryId: null, label: t('foodPicker.allCategories') },

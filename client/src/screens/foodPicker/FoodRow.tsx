@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -7,7 +6,7 @@ import { FoodThumbnail } from '../../components/FoodThumbnail';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import type { Food } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/tokens';
 
 interface FoodRowProps {
@@ -17,8 +16,7 @@ interface FoodRowProps {
 }
 
 export function FoodRow({ food, onPress, onEdit }: FoodRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatFoodEnergy } = useFormatters();
+  const { t, formatFoodEnergy } = useLocalizer();
   const editLabel = t('common.editNamed', { name: food.name });
   return (
     <Card style={styles.card}>

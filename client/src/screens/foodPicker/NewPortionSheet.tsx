@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountSheet } from '../../components/amount/AmountSheet';
 import { TagField } from '../../components/amount/TagField';
 import type { Food } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { FoodDestination, StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCat, selectToday } from '../../store/selectors';
@@ -18,8 +17,7 @@ interface NewPortionSheetProps {
 
 /** Asks for the grams and the meal of the selected food, then adds it to `destination` and leaves Food Picker. */
 export function NewPortionSheet({ food, destination }: NewPortionSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate, formatFoodEnergy } = useFormatters();
+  const { t, formatDate, formatFoodEnergy } = useLocalizer();
   const navigation = useNavigation<StackScreenProps<'FoodPicker'>['navigation']>();
   const dispatch = useAppDispatch();
   const cat = useAppSelector((state) => selectCat(state, destination.catId));

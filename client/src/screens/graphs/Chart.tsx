@@ -8,7 +8,7 @@ import { SERIES_COLORS } from '../../components/history/seriesColors';
 import type { Size } from '../../domain/chartGeometry';
 import type { ChartSeries } from '../../domain/chartSeries';
 import type { DateKey } from '../../domain/dates';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TargetLine } from './ChartDrawing';
 import { InteractiveChart } from './InteractiveChart';

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import type { ChartSeries } from '../../domain/chartSeries';
 import { findPreviousWeight } from '../../domain/days';
 import type { Cat } from '../../domain/schemas';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectDays } from '../../store/selectors';
 

@@ -8,7 +8,7 @@ import { joinLabels } from '../../components/RowText';
 import { createChartGeometry, type Size } from '../../domain/chartGeometry';
 import type { ChartSeries } from '../../domain/chartSeries';
 import type { DateKey } from '../../domain/dates';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { ChartDrawing, SelectionMarker } from './ChartDrawing';
 import { ChartTooltip } from './ChartTooltip';
 import { usePointSelection } from './usePointSelection';

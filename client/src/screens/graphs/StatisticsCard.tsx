@@ -14,7 +14,7 @@ import { Notice } from '../../components/Notice';
 import type { Metric } from '../../domain/chartSeries';
 import type { Cat, DayRecord } from '../../domain/schemas';
 import { isRapidLoss, summarizeCalories, summarizeWeights } from '../../domain/statistics';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 function getTrendIcon(weeklyTrendPercent: number): IconName {
   if (weeklyTrendPercent === 0) return 'arrow-forward';

@@ -1,5 +1,4 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
@@ -8,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { getKcalOverTarget, getTargetProgress } from '../../domain/calories';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -26,8 +25,7 @@ const ARC_LENGTH = 1.5 * Math.PI * RADIUS;
 const arcProps = { d: ARC_PATH, fill: 'none', strokeWidth: STROKE_WIDTH, strokeLinecap: 'round' } as const;
 
 export function CalorieRing({ kcal, targetKcal }: { kcal: number; targetKcal: number }): ReactNode {
-  const { t } = useTranslation();
-  const { formatKcal, formatKcalOfTarget, formatNumber } = useFormatters();
+  const { t, formatKcal, formatKcalOfTarget, formatNumber } = useLocalizer();
   const { colors, gradients } = useTheme();
   const isStacked = useIsStackedLayout();
   const gradientId = useId();

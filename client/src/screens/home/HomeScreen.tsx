@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -13,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { Touchable } from '../../components/Touchable';
 import { isPaused } from '../../domain/pauses';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSelectedCat, selectToday } from '../../store/selectors';
 import { resumeCat } from '../../store/thunks/cats';
@@ -23,8 +22,7 @@ import { SummaryCard } from './SummaryCard';
 import { TodayMeals } from './TodayMeals';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const cat = useAppSelector(selectSelectedCat);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -10,7 +9,7 @@ import { Divider } from '../../components/Divider';
 import { joinLabels } from '../../components/RowText';
 import { getKcalOverTarget, getKcalUnderTarget, sumGrams, sumKcal } from '../../domain/calories';
 import { useIsStackedLayout } from '../../hooks/useIsStackedLayout';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectDayRecord } from '../../store/selectors';
 import type { CatDay } from '../../store/slices/days';
@@ -33,8 +32,7 @@ function Figure({ label, value, color }: { label: string; value: string; color?:
 }
 
 export function SummaryCard({ cat, date }: CatDay): ReactNode {
-  const { t } = useTranslation();
-  const { formatGrams, formatKcal } = useFormatters();
+  const { t, formatGrams, formatKcal } = useLocalizer();
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
   const navigation = useNavigation();

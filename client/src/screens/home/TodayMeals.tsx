@@ -10,7 +10,7 @@ import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { areEntriesEqual } from '../../domain/dayRecord';
 import { isPausedOn } from '../../domain/pauses';
-import { useServices } from '../../services/ServicesContext';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDayRecord, selectPlanEntries } from '../../store/selectors';
 import type { CatDay } from '../../store/slices/days';
@@ -20,7 +20,7 @@ import { spacing } from '../../theme/tokens';
 /** Today's meals, with the actions that relate them to the plan. */
 export function TodayMeals({ cat, date }: CatDay): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const confirmAction = useConfirmation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const record = useAppSelector((state) => selectDayRecord(state, cat, date));
@@ -33,11 +33,10 @@ export function TodayMeals({ cat, date }: CatDay): ReactNode {
   }
 
   async function confirmReset(): Promise<void> {
-    const isConfirmed = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('home.resetTitle'),
       message: t('home.resetMessage'),
-      cancelLabel: t('common.cancel'),
-      options: [{ label: t('home.reset'), value: true, isDestructive: true }],
+      confirmLabel: t('home.reset'),
     });
     if (isConfirmed) dispatch(resetDayToPlan({ cat, date }));
   }

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createNameField } from '../../components/form/fieldSchemas';
@@ -12,7 +11,7 @@ import { SheetActions } from '../../components/SheetActions';
 import { MAX_LABEL_NAME_LENGTH } from '../../domain/limits';
 import type { Label } from '../../domain/schemas';
 import { isSameName } from '../../domain/search';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppDispatch } from '../../store/hooks';
 import { categoryNamed } from '../../store/slices/categories';
 import { tagNamed } from '../../store/slices/tags';
@@ -28,8 +27,7 @@ interface LabelSheetProps {
 }
 
 export function LabelSheet({ kind, label, otherNames, onClose }: LabelSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocalizer();
   const dispatch = useAppDispatch();
   const deleteLabel = useLabelDeletion(kind, onClose);
   // A second press of Save reuses this id, so it cannot add a second label.

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,7 +9,7 @@ import { ReorderButtons } from '../../components/ReorderButtons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Label } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCategories, selectTags } from '../../store/selectors';
@@ -21,8 +20,7 @@ import { LabelSheet } from './LabelSheet';
 /** Manages either the food categories or the meal tags. Only tags have an order. */
 export function LabelsScreen({ route }: StackScreenProps<'Labels'>): ReactNode {
   const { kind } = route.params;
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocalizer();
   const dispatch = useAppDispatch();
   const labels: Label[] = useAppSelector((state) => (kind === 'tags' ? selectTags(state) : selectCategories(state)));
   const [sheet, setSheet] = useState<{ label?: Label } | null>(null);

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { getFood } from '../../domain/foods';
 import { GRAMS_RANGE } from '../../domain/limits';
 import { findOversizedMerge } from '../../domain/plan';
 import type { Label, PlanItem } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { categoryDeleted, tagDeleted } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -13,9 +12,9 @@ import type { LabelKind } from './labelKinds';
 
 /** Returns a function that deletes a label after confirmation, or explains why a tag cannot be deleted. */
 export function useLabelDeletion(kind: LabelKind, onDeleted: () => void): (label: Label) => Promise<void> {
-  const { t } = useTranslation();
-  const { formatGrams, formatLabel } = useFormatters();
+  const { t, formatGrams, formatLabel } = useLocalizer();
   const { dialogs } = useServices();
+  const confirmAction = useConfirmation();
   const dispatch = useAppDispatch();
   const cats = useAppSelector(selectCats);
   const foods = useAppSelector(selectFoods);
@@ -40,11 +39,10 @@ export function useLabelDeletion(kind: LabelKind, onDeleted: () => void): (label
     const oversizedItem = kind === 'tags' ? findOversizedMerge(planItems, label.id) : undefined;
     if (oversizedItem) return explainRefusal(oversizedItem);
 
-    const isConfirmed = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('labels.deleteTitle', { name: formatLabel(label) }),
       message: t(`labels.${kind}.deleteMessage`),
-      cancelLabel: t('common.cancel'),
-      options: [{ label: t('common.delete'), value: true, isDestructive: true }],
+      confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
     dispatch(kind === 'tags' ? tagDeleted({ tagId: label.id }) : categoryDeleted({ categoryId: label.id }));

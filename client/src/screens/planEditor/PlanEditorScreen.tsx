@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import type { MealCardTexts } from '../../components/day/MealCard';
@@ -10,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { listPackShortcuts } from '../../domain/amounts';
 import { sumKcal } from '../../domain/calories';
 import type { Food, MealEntry } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectCat } from '../../store/selectors';
@@ -22,8 +21,7 @@ import { usePlanDraft } from './usePlanDraft';
 
 export function PlanEditorScreen({ navigation, route }: StackScreenProps<'PlanEditor'>): ReactNode {
   const { catId, addedPortion } = route.params;
-  const { t } = useTranslation();
-  const { formatGrams, formatKcal } = useFormatters();
+  const { t, formatGrams, formatKcal } = useLocalizer();
   const cat = useAppSelector((state) => selectCat(state, catId));
   const { entries, hasChanges, setPortions, openedItem, setOpenedItem } = usePlanDraft(catId, addedPortion);
   if (!cat) return null;

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountSheet } from '../../components/amount/AmountSheet';
 import { TagField } from '../../components/amount/TagField';
 import { getFood } from '../../domain/foods';
 import { hasSameFoodAndTag } from '../../domain/plan';
 import type { Portion } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectFoods } from '../../store/selectors';
 import type { OpenedItem } from './usePlanDraft';
@@ -18,8 +17,7 @@ interface PlanItemSheetProps extends OpenedItem {
 }
 
 export function PlanItemSheet({ portion, isDuplicate, portions, onChange, onClose }: PlanItemSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatFoodEnergy } = useFormatters();
+  const { t, formatFoodEnergy } = useLocalizer();
   const food = getFood(useAppSelector(selectFoods), portion.foodId);
   const [tagId, setTagId] = useState(portion.tagId);
   const otherPortions = portions.filter((other) => !hasSameFoodAndTag(other, portion));

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CatAvatar } from '../../components/CatAvatar';
 import { IconDisc } from '../../components/IconDisc';
@@ -8,7 +7,7 @@ import { ListSection } from '../../components/ListSection';
 import { sortByOrder } from '../../domain/collections';
 import type { YearMonth } from '../../domain/dates';
 import { getFirstDate } from '../../domain/months';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { UnreadablePartsError } from '../../store/persistence/errors';
 
 const OTHER_PARTS = [
@@ -17,8 +16,7 @@ const OTHER_PARTS = [
 ] as const;
 
 export function UnreadablePartsList({ error }: { error: UnreadablePartsError }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const formatMonth = (month: YearMonth): string => formatDate(getFirstDate(month), 'monthYear');
   const affectedCats = sortByOrder(error.readableData.cats).filter((cat) => error.listMonths(cat.id).length > 0);
   return (

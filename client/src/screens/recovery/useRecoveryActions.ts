@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showFailureToast } from '../../components/toast';
 import { toDateKey } from '../../domain/dates';
 import { INITIAL_OWNER_DATA } from '../../domain/initialData';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useServices } from '../../services/ServicesContext';
 import { UnreadablePartsError } from '../../store/persistence/errors';
@@ -19,7 +20,8 @@ interface RecoveryActions {
 
 export function useRecoveryActions(error: unknown): RecoveryActions {
   const { t } = useTranslation();
-  const { clock, dialogs } = useServices();
+  const { clock } = useServices();
+  const confirmAction = useConfirmation();
   const { reopenStore, replaceData } = useStorageControls();
 
   function reportWriteFailure(): void {
@@ -40,11 +42,10 @@ export function useRecoveryActions(error: unknown): RecoveryActions {
   );
 
   async function startOver(): Promise<void> {
-    const isConfirmed = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('recovery.startOverTitle'),
       message: t('recovery.startOverMessage'),
-      cancelLabel: t('common.cancel'),
-      options: [{ label: t('recovery.startOverConfirm'), value: true, isDestructive: true }],
+      confirmLabel: t('recovery.startOverConfirm'),
     });
     if (isConfirmed) await deleteAllData();
   }

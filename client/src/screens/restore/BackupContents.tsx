@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CatAvatar } from '../../components/CatAvatar';
 import { IconDisc } from '../../components/IconDisc';
@@ -10,12 +9,11 @@ import { sortByOrder } from '../../domain/collections';
 import { ALL_DATES } from '../../domain/dates';
 import { listRecords } from '../../domain/days';
 import type { Cat } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import type { Backup } from '../../store/backup/backupFile';
 
 function CatRow({ cat, backup }: { cat: Cat; backup: Backup }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const records = listRecords(backup.data.days, cat.id, ALL_DATES);
   const photoBase64 = cat.photoUri && backup.images[cat.photoUri];
   const previewUri = photoBase64 ? `data:image/jpeg;base64,${photoBase64}` : null;
@@ -33,8 +31,7 @@ function CatRow({ cat, backup }: { cat: Cat; backup: Backup }): ReactNode {
 }
 
 export function BackupContents({ backup }: { backup: Backup }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const { cats, foods } = backup.data;
   const foodCount = foods.filter((food) => !food.archived).length;
   const photoCount = Object.keys(backup.images).length;

@@ -1,13 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/toast';
 import type { DayRecord } from '../../domain/schemas';
 import { addUntrackedRecords } from '../../domain/untrackedFill';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { waitForRender } from '../../hooks/waitForRender';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import type { Backup } from '../../store/backup/backupFile';
 import { restoreBackup } from '../../store/backup/restoreBackup';
@@ -23,21 +23,20 @@ interface RestoreOptions {
 
 export function useRestore(options: RestoreOptions): [status: RestoreStatus, startRestore: () => Promise<void>] {
   const { backup, untrackedRecords, hasExistingData } = options;
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { dialogs, imageFiles } = useServices();
+  const { t, formatDate } = useLocalizer();
+  const { imageFiles } = useServices();
+  const confirmAction = useConfirmation();
   const { replaceData } = useStorageControls();
   const [status, setStatus] = useState<RestoreStatus>('idle');
 
   // Anything entered on another screen during the restore would be lost when it completes.
   usePreventRemove(status === 'restoring', () => undefined);
 
-  function confirmReplacement(): Promise<boolean | null> {
-    return dialogs.showDialog({
+  function confirmReplacement(): Promise<boolean> {
+    return confirmAction({
       title: t('restore.confirmTitle'),
       message: t('restore.confirmMessage', { date: formatDate(backup.createdDate, 'long') }),
-      cancelLabel: t('common.cancel'),
-      options: [{ label: t('restore.confirm'), value: true, isDestructive: true }],
+      confirmLabel: t('restore.confirm'),
     });
   }
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { CatAvatar } from '../../components/CatAvatar';
@@ -10,14 +9,13 @@ import { ListSection } from '../../components/ListSection';
 import { ReorderButtons } from '../../components/ReorderButtons';
 import { isPaused } from '../../domain/pauses';
 import type { Cat } from '../../domain/schemas';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCats } from '../../store/selectors';
 import { catMoved } from '../../store/slices/cats';
 
 export function CatsSection(): ReactNode {
-  const { t } = useTranslation();
-  const { formatKcal } = useFormatters();
+  const { t, formatKcal } = useLocalizer();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const cats = useAppSelector(selectCats);

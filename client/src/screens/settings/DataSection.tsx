@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
-import { useFormatters } from '../../i18n/LocaleProvider';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -14,8 +13,7 @@ import { useBackup } from '../dataStorage/useBackup';
 import { useCsvExport } from '../dataStorage/useCsvExport';
 
 export function DataSection(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocalizer();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { lastBackupDate } = useAppSelector(selectSettings);

@@ -6,7 +6,7 @@ import { describeMealDays } from '../../components/history/statisticTexts';
 import { Notice } from '../../components/Notice';
 import type { DayRecord } from '../../domain/schemas';
 import { summarizeCalories } from '../../domain/statistics';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 
 /** How much the chosen range holds, so that the owner can widen it before sharing. */
 export function ReportContents({ records }: { records: DayRecord[] }): ReactNode {

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Notice, type NoticeProps } from '../../components/Notice';
 import type { DateRange } from '../../domain/dates';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useLocalizer } from '../../hooks/useLocalizer';
+import { useLocalizer } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectFoods, selectPlanEntries, selectTags, selectToday } from '../../store/selectors';

@@ -2,8 +2,8 @@ import { buildCat, buildDayRecord, buildEntry, buildFood, TODAY } from '@mewtrit
 
 import { INITIAL_OWNER_DATA, SEEDED_CATEGORY_IDS } from '../../../domain/initialData';
 import { getPresetRange } from '../../../domain/ranges';
-import { createFormatters } from '../../../i18n/formatters';
 import { createI18n } from '../../../i18n/i18n';
+import { createLocalizer } from '../../../i18n/localizer';
 import { createReport } from './createReport';
 
 function createReportHtml({ cat, records = [], weightUnit = 'kg', ...overrides } = {}) {
@@ -18,7 +18,7 @@ function createReportHtml({ cat, records = [], weightUnit = 'kg', ...overrides }
     tags: INITIAL_OWNER_DATA.tags,
     ...overrides,
   };
-  return createReport(data, { t, ...createFormatters(t, 'en', weightUnit) }).html;
+  return createReport(data, createLocalizer(t, 'en', weightUnit)).html;
 }
 
 function createReportText(options) {

@@ -4,7 +4,7 @@ import { getAge } from '../../../domain/age';
 import type { DateKey } from '../../../domain/dates';
 import { countDayStatuses, DAY_STATUSES } from '../../../domain/dayStatus';
 import { countRangeDays } from '../../../domain/ranges';
-import type { Localizer } from '../../../hooks/useLocalizer';
+import type { Localizer } from '../../../i18n/localizer';
 import { html, type Html } from './html';
 import { renderCalories, renderWeight } from './renderMetrics';
 import { renderPlan } from './renderPlan';

@@ -7,7 +7,7 @@ import {
 import { SERIES_COLORS } from '../../../components/history/seriesColors';
 import { createChartGeometry, GAP_DASH_PATTERN, TARGET_DASH_PATTERN, type Size } from '../../../domain/chartGeometry';
 import type { ChartSeries } from '../../../domain/chartSeries';
-import type { Localizer } from '../../../hooks/useLocalizer';
+import type { Localizer } from '../../../i18n/localizer';
 import { html, type Html } from './html';
 import { paperColors } from './reportStyle';
 

@@ -7,7 +7,7 @@ import {
 } from '../../../components/history/statisticTexts';
 import { createChartSeries, type Metric } from '../../../domain/chartSeries';
 import { isRapidLoss, summarizeCalories, summarizeWeights, type WeightSummary } from '../../../domain/statistics';
-import type { Localizer } from '../../../hooks/useLocalizer';
+import type { Localizer } from '../../../i18n/localizer';
 import { html, type Html } from './html';
 import { renderChart } from './renderChart';
 import type { ReportData } from './reportData';

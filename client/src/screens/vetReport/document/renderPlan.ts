@@ -4,7 +4,7 @@ import { getFood } from '../../../domain/foods';
 import { groupEntriesByTag } from '../../../domain/mealGroups';
 import { getTreatPercent } from '../../../domain/plan';
 import type { Food, MealEntry, Tag } from '../../../domain/schemas';
-import type { Localizer } from '../../../hooks/useLocalizer';
+import type { Localizer } from '../../../i18n/localizer';
 import { html, type Html } from './html';
 import type { ReportData } from './reportData';
 

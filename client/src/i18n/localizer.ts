@@ -14,7 +14,9 @@ const DATE_LOCALES = { en: enUS, ja, de };
 
 type DateStyle = keyof typeof en.datePatterns;
 
-export interface Formatters {
+/** Builds all text that depends on the language or the weight unit. */
+export interface Localizer {
+  t: TFunction;
   language: Language;
   weightUnit: WeightUnit;
   formatNumber: (value: number) => string;
@@ -36,7 +38,7 @@ export interface Formatters {
   formatTag: (tag: Tag | null) => string;
 }
 
-export function createFormatters(t: TFunction, language: Language, weightUnit: WeightUnit): Formatters {
+export function createLocalizer(t: TFunction, language: Language, weightUnit: WeightUnit): Localizer {
   const numberFormat = new Intl.NumberFormat(language, { useGrouping: false });
   const fieldFormat = new Intl.NumberFormat(language, { useGrouping: false, maximumFractionDigits: 10 });
   const weightFormat = new Intl.NumberFormat(language, { minimumFractionDigits: WEIGHT_DISPLAY_DECIMALS });
@@ -59,6 +61,7 @@ export function createFormatters(t: TFunction, language: Language, weightUnit: W
   }
 
   return {
+    t,
     language,
     weightUnit,
     formatNumber: (value) => numberFormat.format(value),
