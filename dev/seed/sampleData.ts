@@ -86,7 +86,7 @@ export function createSampleData(today: DateKey, size: SampleSize): OwnerData {
     const cat = createCat(index, size, firstDate);
     const entries = createPlanEntries(template.plan, foods);
     const records = datesByAge.map((date, age) =>
-      varyRecord({ ...dayRecord.createEmptyRecord(cat, date), entries }, template, age),
+      varyRecord({ ...dayRecord.createEmptyRecord(cat.id, date, cat.targetKcal), entries }, template, age),
     );
     const planItems = template.plan.map((portion, itemIndex) => ({
       ...portion,

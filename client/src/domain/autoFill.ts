@@ -22,6 +22,6 @@ export function createMissingRecords(data: OwnerData, today: DateKey): DayRecord
       const firstDate = getFirstDateToFill(cat, data.settings.lastFilledDate, today);
       return listDates({ firstDate, lastDate: today })
         .filter((date) => !isPausedOn(cat, date) && !findRecord(data.days, cat.id, date))
-        .map((date) => ({ ...createEmptyRecord(cat, date), targetKcal: cat.targetKcal, entries }));
+        .map((date) => ({ ...createEmptyRecord(cat.id, date, cat.targetKcal), entries }));
     });
 }

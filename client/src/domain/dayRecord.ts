@@ -1,19 +1,11 @@
 import type { DateKey } from './dates';
-import type { Cat, DayRecord, MealEntry, Portion } from './schemas';
+import { hasSameFoodAndTag } from './plan';
+import type { DayRecord, MealEntry, Portion } from './schemas';
 
 // Every function here returns its `record` argument itself when nothing changes, so that no edit is stored.
 
-export function createEmptyRecord(cat: Cat, date: DateKey): DayRecord {
-  return {
-    catId: cat.id,
-    date,
-    edited: false,
-    untracked: false,
-    memo: null,
-    weightKg: null,
-    targetKcal: date < cat.createdDate ? null : cat.targetKcal,
-    entries: [],
-  };
+export function createEmptyRecord(catId: string, date: DateKey, targetKcal: number | null): DayRecord {
+  return { catId, date, edited: false, untracked: false, memo: null, weightKg: null, targetKcal, entries: [] };
 }
 
 function getNextEntryId(record: DayRecord): number {
@@ -48,9 +40,18 @@ export function areEntriesEqual(left: MealEntry[], right: MealEntry[]): boolean 
     left.length === right.length &&
     left.every((entry, index) => {
       const other = right[index];
-      return entry.foodId === other?.foodId && entry.tagId === other.tagId && entry.grams === other.grams;
+      return (
+        other !== undefined &&
+        hasSameFoodAndTag(entry, other) &&
+        entry.grams === other.grams &&
+        entry.kcalPer100gSnapshot === other.kcalPer100gSnapshot
+      );
     })
   );
+}
+
+function countPlanEntries(record: DayRecord, { foodId }: Portion): number {
+  return record.entries.filter((entry) => entry.fromPlan && entry.foodId === foodId).length;
 }
 
 /** Reverses `removeEntry(previousRecord, entryId)` and keeps any change made to `record` since. */
@@ -58,6 +59,10 @@ export function restoreEntry(record: DayRecord, previousRecord: DayRecord, entry
   const index = previousRecord.entries.findIndex((entry) => entry.id === entryId);
   const removedEntry = previousRecord.entries[index];
   if (!removedEntry) return record;
+  // After a reset to the plan the food is already back, and restoring it would count it twice.
+  const isMissing = countPlanEntries(record, removedEntry) < countPlanEntries(previousRecord, removedEntry);
+  if (removedEntry.fromPlan && !isMissing) return record;
+
   const id = record.entries.some((entry) => entry.id === entryId) ? getNextEntryId(record) : entryId;
   const entries = [...record.entries.slice(0, index), { ...removedEntry, id }, ...record.entries.slice(index)];
   const isUnchanged = areEntriesEqual(entries, previousRecord.entries) && record.memo === previousRecord.memo;

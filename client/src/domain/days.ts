@@ -43,13 +43,28 @@ export function listAllRecords(days: Days): DayRecord[] {
   return Object.values(days).flatMap((month) => Object.values(month));
 }
 
-export function findPreviousWeight(days: Days, catId: string, beforeDate: DateKey): DatedWeight | null {
+/** Searches backwards from `beforeDate`, and stops at the first month that has a match. */
+function findPreviousRecord(
+  days: Days,
+  catId: string,
+  beforeDate: DateKey,
+  isMatch: (record: DayRecord) => boolean = () => true,
+): DayRecord | undefined {
   for (const monthKey of listMonthKeys(days, catId, { ...ALL_DATES, lastDate: beforeDate }).reverse()) {
-    for (const { date, weightKg } of listMonthRecords(days, monthKey).reverse()) {
-      if (date < beforeDate && weightKg !== null) return { date, weightKg };
-    }
+    const match = listMonthRecords(days, monthKey).findLast((record) => record.date < beforeDate && isMatch(record));
+    if (match) return match;
   }
-  return null;
+  return undefined;
+}
+
+export function findPreviousWeight(days: Days, catId: string, beforeDate: DateKey): DatedWeight | null {
+  const record = findPreviousRecord(days, catId, beforeDate, ({ weightKg }) => weightKg !== null);
+  return record?.weightKg ? { date: record.date, weightKg: record.weightKg } : null;
+}
+
+/** The target that held on a date without a record. Every change of target is stored in that day's record. */
+export function getInheritedTargetKcal(days: Days, catId: string, date: DateKey): number | null {
+  return findPreviousRecord(days, catId, date)?.targetKcal ?? null;
 }
 
 /** Returns `days` with `records` inserted or replaced. Unchanged months keep their identity, so they are not rewritten. */

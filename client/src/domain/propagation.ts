@@ -1,5 +1,5 @@
-import type { DateKey, DateRange } from './dates';
-import { patchEntries, setTargetKcal, setUntracked } from './dayRecord';
+import { shiftDate, TIME_ZONE_SPAN_DAYS, type DateKey, type DateRange } from './dates';
+import { createEmptyRecord, patchEntries, setTargetKcal, setUntracked } from './dayRecord';
 import { findRecord, listAllRecords, listRecords, putRecords, removeRecords } from './days';
 import { listFutureRecords, type ChangeScope } from './futureRecords';
 import { isPausedOn } from './pauses';
@@ -17,26 +17,22 @@ export interface KcalCorrection {
   extent: CorrectionExtent;
 }
 
-function listTodayAndFutureRecords(days: Days, catId: string, scope: ChangeScope): DayRecord[] {
-  const todayRecord = findRecord(days, catId, scope.today);
-  const futureRecords = listFutureRecords(days, catId, scope);
-  return todayRecord ? [todayRecord, ...futureRecords] : futureRecords;
-}
-
-function listPlanFollowingRecords(days: Days, cat: Cat, scope: ChangeScope): DayRecord[] {
-  return listTodayAndFutureRecords(days, cat.id, scope).filter(
-    (record) => !record.edited && !isPausedOn(cat, record.date),
-  );
-}
-
 export function applyPlan(days: Days, cat: Cat, entries: MealEntry[], scope: ChangeScope): Days {
-  const records = listPlanFollowingRecords(days, cat, scope).map((record) => ({ ...record, entries }));
+  const records = [findRecord(days, cat.id, scope.today), ...listFutureRecords(days, cat.id, scope)]
+    .filter((record) => record !== undefined)
+    .filter((record) => !record.edited && !isPausedOn(cat, record.date))
+    .map((record) => ({ ...record, entries }));
   return putRecords(days, records);
 }
 
+/** A paused cat has no record for today. It gets one without meals, so that the date of the change is kept. */
 export function applyTarget(days: Days, cat: Cat, scope: ChangeScope): Days {
-  const records = listTodayAndFutureRecords(days, cat.id, scope).map((record) => setTargetKcal(record, cat.targetKcal));
-  return putRecords(days, records);
+  const todayRecord = findRecord(days, cat.id, scope.today) ?? createEmptyRecord(cat.id, scope.today, cat.targetKcal);
+  const records = [todayRecord, ...listFutureRecords(days, cat.id, scope)];
+  return putRecords(
+    days,
+    records.map((record) => setTargetKcal(record, cat.targetKcal)),
+  );
 }
 
 /** Withdraws what auto-fill recorded after today. A record that has a weight keeps it. */
@@ -48,10 +44,10 @@ export function applyPause(days: Days, catId: string, scope: ChangeScope): Days 
   return putRecords(removeRecords(days, futureRecords), weightRecords);
 }
 
-/** Auto-fill skips existing records, so those that hold only a weight from the pause get the plan here. */
-export function applyResume(days: Days, cat: Cat, entries: MealEntry[], today: DateKey): Days {
-  const records = listPlanFollowingRecords(days, cat, { today, includesDistantRecords: false })
-    .filter((record) => record.entries.length === 0)
+/** Auto-fill skips existing records, so those that got only a weight or a memo during the pause get the plan here. */
+export function applyResume(days: Days, pausedCat: Cat, entries: MealEntry[], today: DateKey): Days {
+  const records = listRecords(days, pausedCat.id, { firstDate: today, lastDate: shiftDate(today, TIME_ZONE_SPAN_DAYS) })
+    .filter((record) => isPausedOn(pausedCat, record.date) && record.entries.length === 0)
     .map((record) => ({ ...record, entries }));
   return putRecords(days, records);
 }

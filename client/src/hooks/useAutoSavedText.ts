@@ -34,24 +34,29 @@ export function useAutoSavedText<Value>(
   const reason = result ? getErrorMessage(result) : undefined;
   const error = isErrorShown ? reason : undefined;
 
-  function commitDraft(): void {
+  // Keeps the text as typed, because the field may still have the focus.
+  function saveDraft(): void {
     setIsErrorShown(reason !== undefined);
     if (!result?.success) return;
     onSave(result.data);
-    setDraft(null);
     void dispatch(flushChanges());
   }
 
-  const commitOnKeyboardHide = useEffectEvent(commitDraft);
+  function commitDraft(): void {
+    saveDraft();
+    if (reason === undefined) setDraft(null);
+  }
+
+  const saveOnKeyboardHide = useEffectEvent(saveDraft);
   const commitOnLeave = useEffectEvent(() => {
     commitDraft();
     if (reason !== undefined) showFailureToast(t('common.notSaved', { reason }));
   });
 
-  useAppStateChange(commitDraft);
+  useAppStateChange(saveDraft);
   useEffect(() => navigation.addListener('blur', commitOnLeave), [navigation]);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', commitOnKeyboardHide);
+    const subscription = Keyboard.addListener('keyboardDidHide', saveOnKeyboardHide);
     return () => {
       subscription.remove();
       commitOnLeave();

@@ -3,7 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByOrder } from '../domain/collections';
 import type { DateKey } from '../domain/dates';
 import { createEmptyRecord } from '../domain/dayRecord';
-import { findRecord } from '../domain/days';
+import { findRecord, getInheritedTargetKcal } from '../domain/days';
 import { createPlanEntries, filterPlanItems } from '../domain/plan';
 import type { Cat, Category, DayRecord, Days, Food, PlanItem, Settings, WeightUnit } from '../domain/schemas';
 import type { RootState } from './rootReducer';
@@ -38,5 +38,8 @@ const getEmptyRecord = weakMapMemoize(createEmptyRecord);
 
 /** A date without a stored record gives an empty one, which is not stored. */
 export function selectDayRecord(state: RootState, cat: Cat, date: DateKey): DayRecord {
-  return findRecord(state.days, cat.id, date) ?? getEmptyRecord(cat, date);
+  return (
+    findRecord(state.days, cat.id, date) ??
+    getEmptyRecord(cat.id, date, getInheritedTargetKcal(state.days, cat.id, date))
+  );
 }

@@ -79,7 +79,8 @@ export const plan = {
   remove: 'Aus dem Plan entfernen',
   save: 'Plan speichern',
   saved: 'Plan gespeichert',
-  todayKeptMessage: 'Du hast den heutigen Tag selbst geändert, daher bleibt er so. Der neue Plan gilt ab morgen.',
+  todayKeptMessage:
+    'Du hast den heutigen Tag selbst geändert, daher bleibt er so. Wendest du den Plan an, ersetzt er geänderte Mengen und zusätzliches Futter.',
   keepToday: 'Heute so lassen',
   applyToToday: 'Auch heute anwenden',
 };

@@ -79,7 +79,8 @@ export const plan = {
   remove: 'Remove from the plan',
   save: 'Save plan',
   saved: 'Plan saved',
-  todayKeptMessage: 'You changed today by hand, so today stays as it is. The new plan starts tomorrow.',
+  todayKeptMessage:
+    'You changed today by hand, so today stays as it is. Applying the plan replaces its changed amounts and extra foods.',
   keepToday: 'Keep today',
   applyToToday: 'Apply to today too',
 } as const;

@@ -79,7 +79,8 @@ export const plan = {
   remove: 'プランから削除',
   save: 'プランを保存',
   saved: 'プランを保存しました',
-  todayKeptMessage: '今日の記録は手動で変更されているため、そのままです。新しいプランは明日から適用されます。',
+  todayKeptMessage:
+    '今日の記録は手動で変更されているため、そのままです。今日にも適用すると、変更した量と追加したフードが置き換えられます。',
   keepToday: '今日はそのまま',
   applyToToday: '今日にも適用',
 };

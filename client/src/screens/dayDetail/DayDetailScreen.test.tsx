@@ -8,6 +8,7 @@ import {
   pressControls,
   readStoredRecord,
   renderApp,
+  resumeApp,
   TODAY,
   TOMORROW,
   typeAndBlur,
@@ -92,6 +93,23 @@ test('a future day is a read-only preview that creates no record', async () => {
   expect(screen.getByLabelText('Chicken Dry, 40 g, 152 kcal')).not.toHaveProp('role', 'button');
   expect(screen.queryByLabelText('Weight')).toBeNull();
   expect(await readStoredRecord(TOMORROW)).toBeUndefined();
+});
+
+test('a future day that already has a record previews that record', async () => {
+  await renderApp({ data: buildData({ dayRecords: [buildDayRecord({ date: TOMORROW, grams: 50 })] }) });
+
+  await pressControls('Open Saturday, January 9', 'Next day');
+
+  expect(screen.getByLabelText(/^Chicken Dry, 50 g/)).toBeOnTheScreen();
+});
+
+test('switching apps keeps the trailing space of a memo that is being typed', async () => {
+  await openYesterday();
+  await typeText('Memo', 'vet ');
+
+  await resumeApp();
+
+  expect(screen.getByLabelText('Memo')).toHaveProp('value', 'vet ');
 });
 
 test('viewing a day before the cat was added writes nothing', async () => {

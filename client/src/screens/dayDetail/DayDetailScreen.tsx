@@ -47,7 +47,7 @@ export function DayDetailScreen({ navigation, route }: StackScreenProps<'DayDeta
         </PeriodStepper>
       </Card>
       {date > today ? (
-        <DayPreview cat={cat} />
+        <DayPreview cat={cat} date={date} />
       ) : (
         <DayEditor key={date} cat={cat} date={date} onMemoTooLongChange={setIsMemoTooLong} />
       )}

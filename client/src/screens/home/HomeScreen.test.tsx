@@ -143,3 +143,21 @@ test('local midnight records the new day while the app is open', async () => {
   expect(screen.getByText('Sunday, January 10')).toBeOnTheScreen();
   expect(await readStoredRecord(TOMORROW)).toMatchObject({ entries: [{ grams: 40 }] });
 });
+
+test('Undo after a reset to the plan does not record the food twice', async () => {
+  await renderApp({ data: buildData() });
+
+  await pressControls(/^Chicken Dry/, 'Remove from this day', 'Reset today to the plan', 'Reset', 'Undo');
+
+  expect(screen.getByLabelText('Total food, 40 g')).toBeOnTheScreen();
+});
+
+test("a reset to the plan gives today a food's corrected calories", async () => {
+  await renderApp({
+    data: buildData({ dayRecords: [buildDayRecord({ entries: [buildEntry({ kcalPer100gSnapshot: 38 })] })] }),
+  });
+
+  await pressControls('Reset today to the plan', 'Reset');
+
+  expect(screen.getByLabelText('Total calories, 152 kcal')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { moveItem, removeById, upsertById, type Move } from '../../domain/collections';
 import { INITIAL_OWNER_DATA } from '../../domain/initialData';
+import { endPause, startPause } from '../../domain/pauses';
 import type { Cat } from '../../domain/schemas';
 import { catDeleted, catPaused, catResumed } from '../actions';
 
@@ -14,8 +15,8 @@ export const catsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(catPaused, (cats, { payload }) => upsertById(cats, payload.cat))
-      .addCase(catResumed, (cats, { payload }) => upsertById(cats, payload.cat))
+      .addCase(catPaused, (cats, { payload }) => upsertById(cats, startPause(payload.cat, payload.scope.today)))
+      .addCase(catResumed, (cats, { payload }) => upsertById(cats, endPause(payload.cat, payload.today)))
       .addCase(catDeleted, (cats, { payload }) => removeById(cats, payload.catId)),
 });
 

@@ -2,7 +2,7 @@ import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/
 
 import type { DateKey, DateRange } from '../../domain/dates';
 import * as dayRecord from '../../domain/dayRecord';
-import { filterDaysByCat, findRecord, putRecords } from '../../domain/days';
+import { filterDaysByCat, findRecord, getInheritedTargetKcal, putRecords } from '../../domain/days';
 import type { ChangeScope } from '../../domain/futureRecords';
 import { INITIAL_OWNER_DATA } from '../../domain/initialData';
 import * as propagation from '../../domain/propagation';
@@ -27,7 +27,9 @@ function createRecordReducer<Payload>(
 ): DaysReducer<CatDay & Payload> {
   return createDaysReducer((days, payload) => {
     const { cat, date } = payload;
-    const record = findRecord(days, cat.id, date) ?? dayRecord.createEmptyRecord(cat, date);
+    const record =
+      findRecord(days, cat.id, date) ??
+      dayRecord.createEmptyRecord(cat.id, date, getInheritedTargetKcal(days, cat.id, date));
     const nextRecord = reduce(record, payload);
     return nextRecord === record ? days : putRecords(days, [nextRecord]);
   });

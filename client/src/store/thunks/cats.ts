@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 
 import { getNextSortOrder } from '../../domain/collections';
 import { toDateKey } from '../../domain/dates';
-import { endPause, startPause } from '../../domain/pauses';
 import type { Cat } from '../../domain/schemas';
 import { catDeleted, catPaused, catResumed } from '../actions';
 import type { AppThunk } from '../rootReducer';
@@ -46,14 +45,14 @@ export function updateCat(previousCat: Cat, profile: CatProfile, includesDistant
 export function pauseCat(cat: Cat, includesDistantRecords: boolean): AppThunk {
   return (dispatch) => {
     const today = dispatch(fillMissingDays());
-    dispatch(catPaused({ cat: startPause(cat, today), scope: { today, includesDistantRecords } }));
+    dispatch(catPaused({ cat, scope: { today, includesDistantRecords } }));
   };
 }
 
 export function resumeCat(cat: Cat): AppThunk {
   return (dispatch, getState, { clock }) => {
     const today = toDateKey(clock.getNow());
-    dispatch(catResumed({ cat: endPause(cat, today), entries: selectPlanEntries(getState(), cat.id), today }));
+    dispatch(catResumed({ cat, entries: selectPlanEntries(getState(), cat.id), today }));
     dispatch(fillMissingDays());
   };
 }

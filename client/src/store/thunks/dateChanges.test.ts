@@ -15,7 +15,7 @@ import { setClock } from '@mewtrition/test/app/testServices';
 
 import { ALL_DATES } from '../../domain/dates';
 import { listRecords } from '../../domain/days';
-import { weightSaved } from '../slices/days';
+import { memoSaved, weightSaved } from '../slices/days';
 import { fillMissingDays } from './autoFill';
 import { pauseCat, resumeCat, updateCat } from './cats';
 import { updateFood } from './foods';
@@ -164,6 +164,25 @@ describe('pausing', () => {
     store.dispatch(resumeCat(getCat(store)));
 
     expect(getRecords(store).at(-1)).toMatchObject({ weightKg: 4.2, entries: [{ grams: 40 }] });
+  });
+
+  test('resuming adds the plan to a day that has only a memo', async () => {
+    const store = await openStorePausedUntil('2027-01-15');
+    store.dispatch(memoSaved({ cat: getCat(store), date: '2027-01-15', text: 'home again' }));
+
+    store.dispatch(resumeCat(getCat(store)));
+
+    expect(getRecords(store).at(-1)).toMatchObject({ memo: 'home again', entries: [{ grams: 40 }] });
+  });
+
+  test('a paused day that is filled in later has the target that held then', async () => {
+    const store = await openStorePausedUntil('2027-01-15');
+    store.dispatch(updateCat(getCat(store), { targetKcal: 180 }, false));
+
+    for (const date of ['2027-01-14', '2027-01-16'])
+      store.dispatch(weightSaved({ cat: getCat(store), date, weightKg: 4 }));
+
+    expect(getRecords(store).map((record) => record.targetKcal)).toEqual([null, null, 180, 180]);
   });
 
   test('a pause withdraws unedited records up to two days ahead', async () => {
