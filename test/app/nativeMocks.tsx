@@ -19,9 +19,17 @@ jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jes
 jest.mock('@gorhom/bottom-sheet', () => {
   const libraryMock = require('@gorhom/bottom-sheet/mock');
   const { Portal, PortalProvider } = require('@gorhom/portal');
+  const { Fragment } = require('react');
   class BottomSheetModal extends libraryMock.BottomSheetModal {
+    // The portal host renders an array, so sheets without keys would share their state.
+    sheetKey = require('node:crypto').randomUUID();
+
     render() {
-      return <Portal>{super.render()}</Portal>;
+      return (
+        <Portal>
+          <Fragment key={this.sheetKey}>{super.render()}</Fragment>
+        </Portal>
+      );
     }
   }
   return { ...libraryMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };

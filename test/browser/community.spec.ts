@@ -33,7 +33,7 @@ test.beforeAll(async () => {
 test.afterAll(async () => {
   backend?.serverProcess.kill();
   await backend?.exitPromise;
-  await database?.drop();
+  await database?.dropDatabase();
 });
 
 /** The backend refreshes its ranking periodically, so the tab is reopened until `assertList` passes. */

@@ -44,7 +44,7 @@ export const test = baseTest.extend<Fixtures>({
         await applyMigrations(temporaryDatabase.url);
         await provide(temporaryDatabase);
       } finally {
-        await temporaryDatabase.drop();
+        await temporaryDatabase.dropDatabase();
       }
     },
     { scope: 'file' },

@@ -6,7 +6,7 @@ import { createTemporaryDatabase } from './temporaryDatabase';
 export default async function checkDatabaseAccess(): Promise<void> {
   try {
     const temporaryDatabase = await createTemporaryDatabase();
-    await temporaryDatabase.drop();
+    await temporaryDatabase.dropDatabase();
   } catch (error) {
     // Vitest would report a thrown error under the misleading heading "No test files found".
     console.error(`The server tests need PostgreSQL: ${describeError(error)}`);

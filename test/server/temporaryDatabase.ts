@@ -7,7 +7,7 @@ export interface TemporaryDatabase {
   url: string;
   /** With false, closes the open connections and rejects new ones, like a database outage. */
   setAvailable: (isAvailable: boolean) => Promise<void>;
-  drop: () => Promise<void>;
+  dropDatabase: () => Promise<void>;
 }
 
 /** Creates an empty database, without migrations, on the PostgreSQL server of `DATABASE_URL`. */
@@ -25,14 +25,14 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     }
   }
 
-  async function drop(): Promise<void> {
+  async function dropDatabase(): Promise<void> {
     // DROP DATABASE ... WITH (FORCE) would fail whenever an autovacuum worker is connected, except for a superuser.
     await setAvailable(false);
     await executeStatement(`drop database ${name}`);
   }
 
   await executeStatement(`create database ${name}`);
-  return { url: url.href, setAvailable, drop };
+  return { url: url.href, setAvailable, dropDatabase };
 }
 
 /** Reads `DATABASE_URL` from the environment, or from `.env` in the working directory. */

@@ -1,26 +1,36 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastPosition } from 'react-native-toast-message';
 
 import { useTabBarClearance } from '../hooks/useTabBarClearance';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, shadows, tabBarMetrics } from '../theme/tokens';
 import { Notice, type NoticeProps } from './Notice';
 
+const HEADER_HEIGHT = 60;
 const VISIBLE_MS = 4000;
 const VISIBLE_WITH_ACTION_MS = 8000;
 
-function showNotice(props: NoticeProps): void {
-  Toast.show({ type: 'notice', props, visibilityTime: props.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS });
+let lastPosition: ToastPosition | undefined;
+
+function showNotice(position: ToastPosition, props: NoticeProps): void {
+  lastPosition = position;
+  Toast.show({ type: 'notice', position, props, visibilityTime: props.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS });
   AccessibilityInfo.announceForAccessibility(props.message);
 }
 
 export function showToast(message: string, action?: NoticeProps['action']): void {
-  showNotice({ icon: 'checkmark-circle-outline', message, action });
+  showNotice('bottom', { icon: 'checkmark-circle-outline', message, action });
 }
 
+/** At the top, where it can stay while a sheet or the keyboard is open. */
 export function showFailureToast(message: string): void {
-  showNotice({ icon: 'alert-circle-outline', message });
+  showNotice('top', { icon: 'alert-circle-outline', message });
+}
+
+export function hideBottomToast(): void {
+  if (lastPosition === 'bottom') Toast.hide();
 }
 
 function ToastNotice({ isVisible, action, ...noticeProps }: NoticeProps & { isVisible: boolean }): ReactNode {
@@ -40,7 +50,13 @@ function ToastNotice({ isVisible, action, ...noticeProps }: NoticeProps & { isVi
 const toastConfig: ToastConfig = { notice: ({ props, isVisible }) => <ToastNotice {...props} isVisible={isVisible} /> };
 
 export function ToastHost(): ReactNode {
-  return <Toast config={toastConfig} position="bottom" bottomOffset={useTabBarClearance()} />;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={useSafeAreaInsets().top + HEADER_HEIGHT}
+      bottomOffset={useTabBarClearance()}
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,27 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from './useConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * Asks before the back button, the back swipe or Android's back discards unsaved changes.
  * Returns a function that runs `navigate` without that question, for use after a save or a deletion.
  */
 export function useEditorExit(hasUnsavedChanges: boolean): (navigate?: () => void) => void {
-  const { t } = useTranslation();
-  const confirmAction = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const navigation = useNavigation();
   const isExitAllowed = useRef(false);
-
-  function confirmDiscard(): Promise<boolean> {
-    return confirmAction({
-      title: t('prompts.discardTitle'),
-      message: t('prompts.discardMessage'),
-      confirmLabel: t('prompts.discard'),
-      cancelLabel: t('prompts.keepEditing'),
-    });
-  }
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isExitAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { SheetHost } from '../components/SheetHost';
+import { SheetHost } from '../components/sheet/SheetHost';
 import { ToastHost } from '../components/toast';
 import type { Settings } from '../domain/schemas';
 import { LocaleProvider } from '../i18n/LocaleProvider';

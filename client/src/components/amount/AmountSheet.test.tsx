@@ -2,6 +2,7 @@ import {
   advanceTime,
   buildData,
   buildDayRecord,
+  buildEntry,
   buildFood,
   pressControl,
   pressControls,
@@ -25,7 +26,7 @@ jest.mock('../day/MealCard', () => ({ MealCard: jest.fn(jest.requireActual('../d
 
 async function openSheet({ record, ...options } = {}) {
   await renderApp({ data: buildData({ dayRecords: [buildDayRecord(record)] }), ...options });
-  await pressControl(/^Chicken Dry/);
+  await pressControl(new RegExp(`^Chicken Dry, ${record?.grams ?? 40} g`));
 }
 
 function getGramsField() {
@@ -198,4 +199,28 @@ test('the hardware back button closes the sheet', async () => {
   act(() => void latestHandler());
 
   expect(screen.queryByLabelText('Amount in grams')).toBeNull();
+});
+
+test('closing with a changed amount asks first', async () => {
+  await openSheet();
+
+  await pressControls('Increase by 1 g', 'Close', 'Keep editing');
+
+  expect(getGramsField()).toHaveDisplayValue('41');
+});
+
+test('discarding a changed amount leaves the entry as it was', async () => {
+  await openSheet();
+
+  await pressControls('Increase by 1 g', 'Close', 'Discard');
+
+  expect(screen.getByLabelText('Chicken Dry, 40 g, 152 kcal')).toBeOnTheScreen();
+});
+
+test('a second card that is pressed while the sheet opens gets its own grams', async () => {
+  await openSheet({ record: { entries: [buildEntry(), buildEntry({ id: 2, grams: 85, fromPlan: false })] } });
+
+  fireEvent.press(screen.getByLabelText(/^Chicken Dry, 85 g/, { includeHiddenElements: true }));
+
+  expect(getGramsField()).toHaveDisplayValue('85');
 });

@@ -1,89 +1,28 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useState, type ReactNode } from 'react';
 
-import { sumKcal } from '../../domain/calories';
-import type { Food } from '../../domain/schemas';
-import { keepUnitsWithNumbers } from '../../i18n/lineBreaks';
-import { AppText } from '../AppText';
 import { FoodThumbnail } from '../FoodThumbnail';
-import { FieldError } from '../form/Field';
-import { Sheet } from '../Sheet';
-import { SheetActions, type Removal } from '../SheetActions';
-import { AmountShortcuts } from './AmountShortcuts';
-import { GramsStepper } from './GramsStepper';
-import { LeftoverFields } from './LeftoverFields';
-import { useAmountDraft } from './useAmountDraft';
+import { Sheet } from '../sheet/Sheet';
+import { AmountForm, type AmountFormProps } from './AmountForm';
 
-const TALL_SCREEN_HEIGHT = 840;
-
-interface AmountSheetProps {
-  food: Food;
-  kcalPer100g: number;
+interface AmountSheetProps extends Omit<AmountFormProps, 'onDirtyChange'> {
   subtitle: string;
-  initialGrams: number | null;
-  /** Enables the leftover shortcuts. */
-  servedGrams?: number;
-  getCaption?: (grams: number) => string;
-  saveLabel: string;
-  /** Blocks saving, for a reason that concerns `children`. */
-  blockingError?: string;
-  onSave: (grams: number) => void;
-  removal?: Removal;
-  onClose: () => void;
-  /** Further fields. */
-  children?: ReactNode;
+  /** A field in `children` has an unsaved change. */
+  hasOtherChanges?: boolean;
 }
 
-export function AmountSheet(props: AmountSheetProps): ReactNode {
-  const { food, kcalPer100g, servedGrams, getCaption, blockingError, removal, onClose } = props;
-  const { grams, gramsText, leftoverTexts, error, setInput } = useAmountDraft(props.initialGrams);
-  const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const isFinished = useRef(false);
-  // With the keyboard open, the sheet drops what would push the focused field or Save out of view.
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isFieldOnly = useWindowDimensions().height < TALL_SCREEN_HEIGHT && isKeyboardVisible;
-
-  // The buttons can still be pressed during the exit animation.
-  function finishOnce(applyChange: () => void): void {
-    if (isFinished.current) return;
-    isFinished.current = true;
-    onClose();
-    applyChange();
-  }
-
-  function saveAmount(): void {
-    setHasTriedToSave(true);
-    if (grams !== null && !blockingError) finishOnce(() => props.onSave(grams));
-  }
-
+/** Key it by what it edits: the grams are read from `initialGrams` only once. */
+export function AmountSheet({ subtitle, hasOtherChanges, ...formProps }: AmountSheetProps): ReactNode {
+  const { food, onClose } = formProps;
+  const [isAmountDirty, setIsAmountDirty] = useState(false);
   return (
-    <Sheet title={food.name} subtitle={props.subtitle} leading={<FoodThumbnail food={food} />} onClose={onClose}>
-      {!(isFieldOnly && leftoverTexts) && (
-        <GramsStepper
-          text={gramsText}
-          kcal={sumKcal([{ grams: grams ?? 0, kcalPer100gSnapshot: kcalPer100g }])}
-          onChangeText={setInput}
-          onFocus={() => setInput(gramsText)}
-        />
-      )}
-      {leftoverTexts && <LeftoverFields texts={leftoverTexts} onChange={setInput} />}
-      <FieldError message={hasTriedToSave || gramsText !== '' || leftoverTexts ? error : undefined} />
-      {!isKeyboardVisible && (
-        <AmountShortcuts food={food} servedGrams={servedGrams} leftoverTexts={leftoverTexts} onSelect={setInput} />
-      )}
-      {!isFieldOnly && props.children}
-      {!isKeyboardVisible && getCaption && (
-        <AppText color="textSecondary" align="center">
-          {keepUnitsWithNumbers(getCaption(grams ?? 0))}
-        </AppText>
-      )}
-      <FieldError message={blockingError} />
-      <SheetActions
-        saveLabel={props.saveLabel}
-        onSave={saveAmount}
-        removal={removal && { label: removal.label, onRemove: () => finishOnce(removal.onRemove) }}
-      />
+    <Sheet
+      title={food.name}
+      subtitle={subtitle}
+      leading={<FoodThumbnail food={food} />}
+      hasUnsavedChanges={isAmountDirty || hasOtherChanges}
+      onClose={onClose}
+    >
+      <AmountForm {...formProps} onDirtyChange={setIsAmountDirty} />
     </Sheet>
   );
 }

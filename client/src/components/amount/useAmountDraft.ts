@@ -23,10 +23,16 @@ interface AmountDraft extends ParsedAmount {
   setInput: (input: string | LeftoverTexts) => void;
 }
 
-export function useAmountDraft(initialGrams: number | null): AmountDraft {
+export function useAmountDraft(initialGrams: number | null, onDirtyChange: (isDirty: boolean) => void): AmountDraft {
   const { t } = useTranslation();
-  const [input, setInput] = useState<string | LeftoverTexts>(String(initialGrams ?? ''));
+  const initialText = String(initialGrams ?? '');
+  const [input, setInputState] = useState<string | LeftoverTexts>(initialText);
   const gramsField = createIntegerField(t, GRAMS_RANGE);
+
+  function setInput(nextInput: string | LeftoverTexts): void {
+    setInputState(nextInput);
+    onDirtyChange(nextInput !== initialText);
+  }
 
   function parseGrams(text: string): ParsedAmount {
     const result = gramsField.safeParse(text);

@@ -62,7 +62,13 @@ export function DayMeals({ cat, date, headingAction, prompt }: DayMealsProps): R
           </AppText>
         </Card>
       )}
-      {openedEntry && <EntrySheet {...openedEntry} onClose={() => setOpenedEntry(null)} />}
+      {openedEntry && (
+        <EntrySheet
+          key={`${openedEntry.cat.id}:${openedEntry.date}:${openedEntry.entry.id}`}
+          {...openedEntry}
+          onClose={() => setOpenedEntry(null)}
+        />
+      )}
     </>
   );
 }

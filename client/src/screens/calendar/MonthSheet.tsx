@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
 import { PeriodStepper } from '../../components/PeriodStepper';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import type { YearMonth } from '../../domain/dates';
 import { getFirstDate, getYear, listMonthsOfYear } from '../../domain/months';
 import { useLocalizer } from '../../i18n/LocaleProvider';

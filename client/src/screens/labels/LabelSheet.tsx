@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import { createNameField } from '../../components/form/fieldSchemas';
 import { FormInput } from '../../components/form/FormInput';
-import { Sheet } from '../../components/Sheet';
-import { SheetActions } from '../../components/SheetActions';
+import { Sheet } from '../../components/sheet/Sheet';
+import { SheetActions } from '../../components/sheet/SheetActions';
 import { MAX_LABEL_NAME_LENGTH } from '../../domain/limits';
 import type { Label } from '../../domain/schemas';
 import { isSameName } from '../../domain/search';
@@ -33,11 +33,12 @@ export function LabelSheet({ kind, label, otherNames, onClose }: LabelSheetProps
   // A second press of Save reuses this id, so it cannot add a second label.
   const [id] = useState(() => label?.id ?? randomUUID());
   const initialName = label ? formatLabel(label) : '';
+  const usedNames = kind === 'tags' ? [...otherNames, t('meals.untagged')] : otherNames;
   const nameField = createNameField(t, MAX_LABEL_NAME_LENGTH).refine(
-    (name) => !otherNames.some((otherName) => isSameName(name, otherName)),
+    (name) => !usedNames.some((usedName) => isSameName(name, usedName)),
     t('labels.duplicate'),
   );
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: nameField })),
     defaultValues: { name: initialName },
   });
@@ -51,7 +52,11 @@ export function LabelSheet({ kind, label, otherNames, onClose }: LabelSheetProps
   const submitForm = (): void => void handleSubmit(saveName)();
 
   return (
-    <Sheet title={t(label ? `labels.${kind}.rename` : `labels.${kind}.add`)} onClose={onClose}>
+    <Sheet
+      title={t(label ? `labels.${kind}.rename` : `labels.${kind}.add`)}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
       <FormInput control={control} name="name" label={t('labels.name')} onSubmitEditing={submitForm} isInSheet />
       <SheetActions
         saveLabel={t('common.save')}

@@ -117,3 +117,13 @@ test('tags can be reordered', async () => {
     'Breakfast',
   ]);
 });
+
+test('a tag cannot take the heading of untagged meals', async () => {
+  await openLabels('Meal tags');
+  await pressControl('Add a meal tag');
+
+  await typeText('Name', 'any time');
+  await pressControl('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('That name is already in use.');
+});

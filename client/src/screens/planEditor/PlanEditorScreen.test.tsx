@@ -177,3 +177,15 @@ test('deleting a food that only the unsaved plan uses removes it from that plan'
 
   expect(screen.getByText('What does Momo usually eat?')).toBeOnTheScreen();
 });
+
+test('saving on a paused day does not offer to record today', async () => {
+  await openPlan({
+    cats: [buildCat({ pauses: [{ firstDate: '2027-01-05', lastDate: null }] })],
+    dayRecords: [buildDayRecord({ entries: [], memo: 'at the kennel', edited: true })],
+  });
+
+  await changeGrams('30');
+  await pressControl('Save plan');
+
+  expect(screen.getByLabelText('Total food, 0 g')).toBeOnTheScreen();
+});

@@ -53,7 +53,13 @@ export function PlanEditorScreen({ navigation, route }: StackScreenProps<'PlanEd
         onPress={() => navigation.navigate('FoodPicker', { destination: { kind: 'plan', catId } })}
       />
       {openedItem && (
-        <PlanItemSheet {...openedItem} portions={entries} onChange={setPortions} onClose={() => setOpenedItem(null)} />
+        <PlanItemSheet
+          key={`${openedItem.portion.foodId}:${openedItem.portion.tagId}`}
+          {...openedItem}
+          portions={entries}
+          onChange={setPortions}
+          onClose={() => setOpenedItem(null)}
+        />
       )}
     </Screen>
   );

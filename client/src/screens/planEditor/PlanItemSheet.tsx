@@ -33,6 +33,7 @@ export function PlanItemSheet({ portion, isDuplicate, portions, onChange, onClos
       kcalPer100g={food.kcalPer100g}
       subtitle={isDuplicate ? t('plan.duplicate') : formatFoodEnergy(food)}
       initialGrams={portion.grams}
+      hasOtherChanges={tagId !== portion.tagId}
       saveLabel={t('common.done')}
       blockingError={isTagTaken ? t('plan.duplicate') : undefined}
       onSave={updatePortion}

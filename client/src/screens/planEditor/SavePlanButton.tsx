@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/toast';
+import { isPausedOn } from '../../domain/pauses';
 import type { Cat, DayRecord, Portion } from '../../domain/schemas';
 import { useDistantRecordsPrompt } from '../../hooks/useDistantRecordsPrompt';
 import { useEditorExit } from '../../hooks/useEditorExit';
@@ -39,7 +40,7 @@ export function SavePlanButton({ cat, portions, hasChanges }: SavePlanButtonProp
       const includesDistantRecords = await promptForDistantRecords([cat.id]);
       if (includesDistantRecords === null) return;
       const todayRecord = dispatch(savePlan(cat, portions, includesDistantRecords));
-      if (todayRecord.edited) await offerToReplace(todayRecord);
+      if (todayRecord.edited && !isPausedOn(cat, todayRecord.date)) await offerToReplace(todayRecord);
       else showToast(t('plan.saved'));
     }
     exitEditor();

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { createParsedField } from '../../components/form/fieldSchemas';
 import { FormInput } from '../../components/form/FormInput';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 
 interface BarcodeSheetProps {

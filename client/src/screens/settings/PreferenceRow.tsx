@@ -4,7 +4,7 @@ import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { OptionCards } from '../../components/OptionCards';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 
 interface PreferenceRowProps<Value> {
   icon: IconName;

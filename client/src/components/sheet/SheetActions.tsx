@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { BUTTON_HEIGHT, radii, spacing } from '../theme/tokens';
-import { Button } from './Button';
-import { IconButton } from './IconButton';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { BUTTON_HEIGHT, radii, spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 
 export interface Removal {
   label: string;
