@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import type { StoredState } from './persistence/layout';
 import { createStorageEngine } from './persistence/storageEngine';
 import { rootReducer, type AppDispatch, type RootState } from './rootReducer';
+import { daysSlice } from './slices/days';
 import { runtimeSlice, writeSettled } from './slices/runtime';
 import { fillMissingDays } from './thunks/autoFill';
 
@@ -36,7 +37,7 @@ export async function openStore(services: Services): Promise<OpenedStore> {
   // persistor.flush() resolves after a failed write and does not repeat it, so the state is written again here.
   async function flushStorage(): Promise<boolean> {
     await persistor.flush();
-    await writeState(store.getState()).catch(reportWriteFailure);
+    if (store.getState().runtime.hasWriteFailed) await writeState(store.getState()).catch(reportWriteFailure);
     return !store.getState().runtime.hasWriteFailed;
   }
 
@@ -65,9 +66,9 @@ export async function openStore(services: Services): Promise<OpenedStore> {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...services, flushStorage } },
-        // Both development checks traverse the whole history on every action.
-        immutableCheck: false,
-        serializableCheck: false,
+        // These development checks would traverse the whole history on every action.
+        immutableCheck: { ignoredPaths: [daysSlice.name] },
+        serializableCheck: { ignoredPaths: [daysSlice.name], ignoreActions: true },
       }),
   });
 

@@ -1,5 +1,5 @@
 import { removeDanglingReferences } from '../../domain/danglingReferences';
-import type { OwnerData } from '../../domain/schemas';
+import type { Days, OwnerData } from '../../domain/schemas';
 import { listStateBatches, type GenerationKeys, type StorageEntry, type StoredState } from './layout';
 import { loadState } from './loadState';
 import { discardInactiveKeys, removeKeys, writeEntries } from './writeEntries';
@@ -13,8 +13,19 @@ export interface StorageEngine {
   replaceData: (data: OwnerData) => Promise<void>;
 }
 
+function pickChangedMonths(days: Days, previousDays: Days): Days {
+  const changedDays: Days = {};
+  for (const monthKey of Object.keys(days)) {
+    const month = days[monthKey];
+    if (month && month !== previousDays[monthKey]) changedDays[monthKey] = month;
+  }
+  return changedDays;
+}
+
 export function createStorageEngine(): StorageEngine {
   const storedValueByKey = new Map<string, object | undefined>();
+  // Lets a write skip the unchanged history. It is null until a write has completed, and after one has failed.
+  let lastWrittenDays: Days | null = null;
   let activeKeys: GenerationKeys | null = null;
   let isReplaced = false;
   let lastTask = Promise.resolve();
@@ -49,15 +60,24 @@ export function createStorageEngine(): StorageEngine {
     for (const [key, value] of changedEntries) storedValueByKey.set(key, value);
   }
 
+  async function removeDeletedMonths(days: Days, { monthPrefix }: GenerationKeys): Promise<void> {
+    const deletedKeys = [...storedValueByKey.keys()].filter(
+      (key) => key.startsWith(monthPrefix) && !days[key.slice(monthPrefix.length)],
+    );
+    await removeKeys(deletedKeys);
+    for (const key of deletedKeys) storedValueByKey.delete(key);
+  }
+
   async function writeChanges(state: StoredState): Promise<void> {
     if (isReplaced) return;
     if (!activeKeys) throw new Error('Refusing to write before the stored state has been read');
-    const batches = listStateBatches(state, activeKeys);
+    const previousDays = lastWrittenDays;
+    lastWrittenDays = null;
+    const batches = listStateBatches({ ...state, days: pickChangedMonths(state.days, previousDays ?? {}) }, activeKeys);
     for (const batch of batches) await writeBatch(batch, activeKeys);
-    const currentKeys = new Map(batches.flat());
-    const staleKeys = [...storedValueByKey.keys()].filter((key) => !currentKeys.has(key));
-    await removeKeys(staleKeys);
-    for (const key of staleKeys) storedValueByKey.delete(key);
+    const mayHaveDeletedMonths = !previousDays || Object.keys(previousDays).some((monthKey) => !state.days[monthKey]);
+    if (mayHaveDeletedMonths) await removeDeletedMonths(state.days, activeKeys);
+    lastWrittenDays = state.days;
   }
 
   return {

@@ -1,4 +1,4 @@
-import { createSlice, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DateKey, DateRange } from '../../domain/dates';
 import * as dayRecord from '../../domain/dayRecord';
@@ -17,9 +17,9 @@ export interface CatDay {
 
 type DaysReducer<Payload> = (days: Draft<Days>, action: PayloadAction<Payload>) => Days;
 
-/** `reduce` gets the plain state: reading through Immer's draft would create a proxy for every month. */
+/** `reduce` gets the plain state and its result is frozen, so that Immer does not visit every month. */
 function createDaysReducer<Payload>(reduce: (days: Days, payload: Payload) => Days): DaysReducer<Payload> {
-  return (days, action) => reduce(original(days) as Days, action.payload);
+  return (days, action) => freeze(reduce(original(days) as Days, action.payload));
 }
 
 function createRecordReducer<Payload>(
