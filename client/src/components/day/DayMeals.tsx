@@ -16,12 +16,10 @@ import { EntrySheet, type OpenedEntry } from './EntrySheet';
 interface DayMealsProps extends CatDay {
   /** A second button beside "Add food". */
   headingAction?: ReactNode;
-  /** Shown after the meals, in place of the text for a day without any. */
-  prompt?: ReactNode;
 }
 
 /** One day's editable meals, shared by Home and Day Detail. */
-export function DayMeals({ cat, date, headingAction, prompt }: DayMealsProps): ReactNode {
+export function DayMeals({ cat, date, headingAction }: DayMealsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -54,8 +52,7 @@ export function DayMeals({ cat, date, headingAction, prompt }: DayMealsProps): R
       ) : (
         <EntryGroups entries={entries} onPressEntry={(entry) => setOpenedEntry({ cat, date, entry })} />
       )}
-      {prompt}
-      {!prompt && !untracked && entries.length === 0 && (
+      {!untracked && entries.length === 0 && (
         <Card>
           <AppText color="textSecondary" align="center">
             {t('meals.empty')}

@@ -18,6 +18,7 @@ import { selectSelectedCat, selectToday } from '../../store/selectors';
 import { resumeCat } from '../../store/thunks/cats';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { FirstRun } from './FirstRun';
+import { PlanPrompt } from './PlanPrompt';
 import { SummaryCard } from './SummaryCard';
 import { TodayMeals } from './TodayMeals';
 
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactNode {
           action={{ label: t('home.resume'), onPress: () => dispatch(resumeCat(cat)) }}
         />
       )}
+      <PlanPrompt cat={cat} />
       <SummaryCard cat={cat} date={today} />
       <WeightCard key={`${cat.id}:${today}`} cat={cat} date={today} />
       <TodayMeals cat={cat} date={today} />

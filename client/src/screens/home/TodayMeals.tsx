@@ -2,12 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { DayMeals } from '../../components/day/DayMeals';
-import { IconDisc } from '../../components/IconDisc';
-import { ListRow } from '../../components/ListRow';
 import { areEntriesEqual } from '../../domain/dayRecord';
 import { isPausedOn } from '../../domain/pauses';
 import { useConfirmation } from '../../hooks/useConfirmation';
@@ -15,7 +11,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDayRecord, selectPlanEntries } from '../../store/selectors';
 import type { CatDay } from '../../store/slices/days';
 import { resetDayToPlan } from '../../store/thunks/plans';
-import { spacing } from '../../theme/tokens';
 
 /** Today's meals, with the actions that relate them to the plan. */
 export function TodayMeals({ cat, date }: CatDay): ReactNode {
@@ -41,24 +36,12 @@ export function TodayMeals({ cat, date }: CatDay): ReactNode {
     if (isConfirmed) dispatch(resetDayToPlan({ cat, date }));
   }
 
-  const planPrompt = (
-    <Card style={styles.planPrompt}>
-      <ListRow
-        leading={<IconDisc icon="restaurant-outline" />}
-        title={t('home.noPlanTitle', { name: cat.name })}
-        subtitle={t('home.noPlanMessage')}
-      />
-      <Button label={t('home.setPlan')} onPress={openPlanEditor} />
-    </Card>
-  );
-
   return (
     <>
       <DayMeals
         cat={cat}
         date={date}
         headingAction={<Button label={t('home.editPlan')} isCompact onPress={openPlanEditor} />}
-        prompt={!hasPlan && planPrompt}
       />
       {hasPlan && isRecording && !areEntriesEqual(record.entries, planEntries) && (
         <Button label={t('home.resetToPlan')} icon="refresh-outline" variant="text" isCompact onPress={confirmReset} />
@@ -66,5 +49,3 @@ export function TodayMeals({ cat, date }: CatDay): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ planPrompt: { gap: spacing.xs, paddingTop: spacing.xs } });
