@@ -10,8 +10,8 @@ const launchOptionsSchema = z.object({
   api: z.string().optional(),
   /** How the fake backend answers. */
   network: z.enum(['online', 'offline', 'stalled', 'empty']).optional(),
-  /** The permission state of the fake camera. */
-  camera: z.enum(['granted', 'undetermined', 'denied']).optional(),
+  /** The permission of the fake camera, or a camera that fails to start. */
+  camera: z.enum(['granted', 'undetermined', 'denied', 'failing']).optional(),
 });
 
 export type LaunchOptions = z.infer<typeof launchOptionsSchema>;

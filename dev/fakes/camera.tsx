@@ -1,7 +1,7 @@
 import type { Camera, CameraPermission, CameraPreviewProps } from '@mewtrition/client/src/services/camera';
 import { foodTileColors, illustrationColors, themes } from '@mewtrition/client/src/theme/colors';
 import { radii, spacing, typography } from '@mewtrition/client/src/theme/tokens';
-import { createRef, useImperativeHandle, useState, type ReactNode } from 'react';
+import { createRef, useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { LaunchOptions } from '../launchOptions';
@@ -41,9 +41,14 @@ function FakePreview({ isTorchOn, onScan }: CameraPreviewProps): ReactNode {
   );
 }
 
+function FailingPreview({ onMountError }: CameraPreviewProps): ReactNode {
+  useEffect(() => onMountError(), [onMountError]);
+  return null;
+}
+
 /** Requesting the permission and opening system settings both grant it. */
-export function createFakeCamera(initialStatus: LaunchOptions['camera'] = 'granted'): Camera {
-  let systemStatus = initialStatus;
+export function createFakeCamera(mode: LaunchOptions['camera'] = 'granted'): Camera {
+  let systemStatus = mode === 'failing' ? 'granted' : mode;
 
   function useFakePermission(): CameraPermission {
     const [status, setStatus] = useState(systemStatus);
@@ -59,7 +64,7 @@ export function createFakeCamera(initialStatus: LaunchOptions['camera'] = 'grant
     };
   }
 
-  return { usePermission: useFakePermission, Preview: FakePreview };
+  return { usePermission: useFakePermission, Preview: mode === 'failing' ? FailingPreview : FakePreview };
 }
 
 const { colors } = themes.light;

@@ -28,6 +28,12 @@ test('scanner without the permission', async ({ page, captureScreen }) => {
   await captureScreen('scanner-denied');
 });
 
+test('scanner whose camera does not start', async ({ page, captureScreen }) => {
+  await openApp(page, { camera: 'failing' });
+  await pressControls(page, 'Scan a barcode');
+  await captureScreen('scanner-camera-failed');
+});
+
 test('community without a cat', async ({ page, captureScreen }) => {
   await openApp(page);
   await pressControls(page, 'Community');

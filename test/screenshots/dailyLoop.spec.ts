@@ -107,7 +107,7 @@ test('settings', async ({ page, captureScreen }) => {
   await typeText(page, 'Name', 'breakfast');
   await pressControls(page, 'Save');
   await captureScreen('tags-duplicate');
-  await pressControls(page, 'Close', 'Back', /^Language/);
+  await pressControls(page, 'Close', 'Discard', 'Back', /^Language/);
   await captureScreen('settings-language');
   await pressControls(page, 'Close');
   await getControl(page, 'Close').waitFor({ state: 'detached' });
@@ -127,4 +127,12 @@ test('ten cats with long names', async ({ page, captureScreen }) => {
   await captureScreen('crowded-food-picker');
   await pressControls(page, 'Back', 'Back', 'Settings');
   await captureScreen('crowded-settings');
+});
+
+test('a rendering error', async ({ page, captureScreen }) => {
+  await openApp(page, { seed: 'sample' });
+  await pressControls(page, 'Momo');
+  await page.evaluate(() => delete Intl.NumberFormat.prototype.format);
+  await pressControls(page, 'Luna');
+  await captureScreen('rendering-error');
 });

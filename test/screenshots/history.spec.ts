@@ -94,7 +94,6 @@ test('vet report', async ({ page, captureScreen }) => {
 });
 
 test('vet report pages', async ({ page, context }, { project }) => {
-  test.skip(project.name !== '390-light', 'The PDF does not depend on the phone or the theme.');
   const longMemo = 'Ate slowly in the morning and left some jelly, but was playful by the evening. '.repeat(6);
   await openApp(page, { seed: 'sample' });
   await pressControls(page, 'Open Saturday, January 23');
@@ -108,7 +107,10 @@ test('vet report pages', async ({ page, context }, { project }) => {
     const [download] = await Promise.all([page.waitForEvent('download'), pressControls(page, period, 'Share PDF')]);
     const reportPage = await context.newPage();
     await reportPage.setContent(await readFile(await download.path(), 'utf8'));
-    await reportPage.pdf({ path: `screenshots/vet-report-${period.replace(' ', '-')}.pdf`, format: 'A4' });
+    await reportPage.pdf({
+      path: `screenshots/${project.name}/vet-report-${period.replace(' ', '-')}.pdf`,
+      format: 'A4',
+    });
     await reportPage.close();
   }
 });
