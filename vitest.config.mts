@@ -5,6 +5,7 @@ const SERVER_TIMEOUT_MS = 30_000;
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       { test: { name: 'contract', include: ['contract/src/**/*.test.ts'] } },
       {

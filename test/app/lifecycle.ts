@@ -3,6 +3,9 @@ import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useCalendars, useLocales } from 'expo-localization';
 
+// React's development build captures a stack trace for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 const storageFunctions = Object.entries(AsyncStorage)
   .filter(([, value]) => jest.isMockFunction(value))
   .map(([name, mock]) => [name, mock.getMockImplementation()]);

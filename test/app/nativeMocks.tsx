@@ -1,4 +1,4 @@
-// Replaces the modules that need a phone, with each library's own mock where it ships one.
+// Replaces the modules that need a phone.
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -6,14 +6,33 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
+
+// The library's own mock loads all of Reanimated into every test file. Here animations end at once.
+jest.mock('react-native-reanimated', () => {
+  const { useState } = require('react');
+  function createSharedValue(initialValue) {
+    const sharedValue = {
+      value: initialValue,
+      get: () => sharedValue.value,
+      set: (value) => (sharedValue.value = value),
+    };
+    return sharedValue;
+  }
+  return {
+    __esModule: true,
+    default: { createAnimatedComponent: (component) => component },
+    useSharedValue: (initialValue) => useState(() => createSharedValue(initialValue))[0],
+    useAnimatedStyle: (getStyle) => getStyle(),
+    useAnimatedProps: (getProps) => getProps(),
+    useEvent: () => undefined,
+    useReducedMotion: () => false,
+    withSpring: (value) => value,
+    withTiming: (value) => value,
+  };
+});
 
 // The library's mock renders a sheet in place. The real one renders it in a portal, outside the screen's contexts.
 jest.mock('@gorhom/bottom-sheet', () => {
