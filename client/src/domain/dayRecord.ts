@@ -2,7 +2,7 @@ import type { DateKey } from './dates';
 import { hasSameFoodAndTag } from './plan';
 import type { DayRecord, MealEntry, Portion } from './schemas';
 
-// Every function here returns its `record` argument itself when nothing changes, so that no edit is stored.
+// A change that has no effect returns the `record` argument itself, so that it is not stored. A reset is always stored.
 
 export function createEmptyRecord(catId: string, date: DateKey, targetKcal: number | null): DayRecord {
   return { catId, date, edited: false, untracked: false, memo: null, weightKg: null, targetKcal, entries: [] };

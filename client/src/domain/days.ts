@@ -1,4 +1,5 @@
 import { ALL_DATES, isDateInRange, toYearMonth, type DateKey, type DateRange, type YearMonth } from './dates';
+import { createEmptyRecord } from './dayRecord';
 import type { DayRecord, Days } from './schemas';
 
 export interface DatedWeight {
@@ -62,9 +63,15 @@ export function findPreviousWeight(days: Days, catId: string, beforeDate: DateKe
   return record?.weightKg ? { date: record.date, weightKg: record.weightKg } : null;
 }
 
-/** The target that held on a date without a record. Every change of target is stored in that day's record. */
-export function getInheritedTargetKcal(days: Days, catId: string, date: DateKey): number | null {
-  return findPreviousRecord(days, catId, date)?.targetKcal ?? null;
+/**
+ * A date without a stored record gives an empty one. It inherits the previous record's target, which is the
+ * target that held then, because every change of target is stored in that day's record.
+ */
+export function getRecordOrEmpty(days: Days, catId: string, date: DateKey): DayRecord {
+  return (
+    findRecord(days, catId, date) ??
+    createEmptyRecord(catId, date, findPreviousRecord(days, catId, date)?.targetKcal ?? null)
+  );
 }
 
 /** Returns `days` with `records` inserted or replaced. Unchanged months keep their identity, so they are not rewritten. */

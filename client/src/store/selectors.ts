@@ -1,11 +1,10 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { sortByOrder } from '../domain/collections';
 import type { DateKey } from '../domain/dates';
-import { createEmptyRecord } from '../domain/dayRecord';
-import { findRecord, getInheritedTargetKcal } from '../domain/days';
+import { getRecordOrEmpty } from '../domain/days';
 import { createPlanEntries, filterPlanItems } from '../domain/plan';
-import type { Cat, Category, DayRecord, Days, Food, PlanItem, Settings, WeightUnit } from '../domain/schemas';
+import type { Cat, Category, Days, Food, PlanItem, Settings, WeightUnit } from '../domain/schemas';
 import type { RootState } from './rootReducer';
 
 export const selectToday = (state: RootState): DateKey => state.runtime.today;
@@ -34,12 +33,8 @@ const selectPlanItems = createSelector([selectAllPlanItems, (_: RootState, catId
 
 export const selectPlanEntries = createSelector([selectPlanItems, selectFoods], createPlanEntries);
 
-const getEmptyRecord = weakMapMemoize(createEmptyRecord);
-
-/** A date without a stored record gives an empty one, which is not stored. */
-export function selectDayRecord(state: RootState, cat: Cat, date: DateKey): DayRecord {
-  return (
-    findRecord(state.days, cat.id, date) ??
-    getEmptyRecord(cat.id, date, getInheritedTargetKcal(state.days, cat.id, date))
-  );
-}
+// Memoized, because an empty record is a new object on every call.
+export const selectDayRecord = createSelector(
+  [selectDays, (_: RootState, cat: Cat) => cat.id, (_: RootState, _cat: Cat, date: DateKey) => date],
+  getRecordOrEmpty,
+);

@@ -2,7 +2,7 @@ import { createSlice, freeze, original, type Draft, type PayloadAction } from '@
 
 import type { DateKey, DateRange } from '../../domain/dates';
 import * as dayRecord from '../../domain/dayRecord';
-import { filterDaysByCat, findRecord, getInheritedTargetKcal, putRecords } from '../../domain/days';
+import { filterDaysByCat, getRecordOrEmpty, putRecords } from '../../domain/days';
 import type { ChangeScope } from '../../domain/futureRecords';
 import { INITIAL_OWNER_DATA } from '../../domain/initialData';
 import * as propagation from '../../domain/propagation';
@@ -26,10 +26,7 @@ function createRecordReducer<Payload>(
   reduce: (record: DayRecord, payload: Payload) => DayRecord,
 ): DaysReducer<CatDay & Payload> {
   return createDaysReducer((days, payload) => {
-    const { cat, date } = payload;
-    const record =
-      findRecord(days, cat.id, date) ??
-      dayRecord.createEmptyRecord(cat.id, date, getInheritedTargetKcal(days, cat.id, date));
+    const record = getRecordOrEmpty(days, payload.cat.id, payload.date);
     const nextRecord = reduce(record, payload);
     return nextRecord === record ? days : putRecords(days, [nextRecord]);
   });
